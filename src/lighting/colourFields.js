@@ -1,4 +1,4 @@
-import {hasTunableWhite} from './capabilities';
+import {clampToRange, getCctRange, hasTunableWhite} from './capabilities';
 
 /**
  * Lists the colour temperatures that the user can set, as `{section, path,
@@ -41,3 +41,10 @@ export const mapColours = (config, transform) => ({
     cct2K: transform(config.pst.cct2K),
   },
 });
+
+/** Returns the colour that the lamp shows when set to `cctK`; null without DT8. */
+export const fitColourToLamp = (cctK, {config, info}) =>
+  hasTunableWhite(config) ? clampToRange(cctK, getCctRange(info)) : null;
+
+export const fitColoursToLamp = (config, info) =>
+  mapColours(config, (cctK) => fitColourToLamp(cctK, {config, info}));

@@ -36,23 +36,16 @@ const repairNumber = (value, limit, defaultValue) => {
 };
 
 const disableUnavailableSections = (config, info) => {
-  const overrideIfUnavailable = (sectionKey, values) =>
-    getUnavailableReason(sectionKey, {config, info}) === null ? {} : values;
-  const disableSection = (sectionKey, values) => ({
-    ...config[sectionKey],
-    ...overrideIfUnavailable(sectionKey, values),
-  });
+  const disableIfUnavailable = (sectionKey, offValues) =>
+    getUnavailableReason(sectionKey, {config, info}) === null
+      ? config[sectionKey]
+      : {...config[sectionKey], ...offValues};
   return {
     ...config,
-    sensor: disableSection('sensor', {enabled: false}),
-    temp: disableSection('temp', {ntcEnabled: false}),
-    insectDim: disableSection('insectDim', {enabled: false}),
-    pst: disableSection('pst', {stages: 0}),
-    daylightGate: {
-      ...config.daylightGate,
-      ...overrideIfUnavailable('sensor', {sensor: false}),
-      ...overrideIfUnavailable('pst', {pst: false}),
-    },
+    sensor: disableIfUnavailable('sensor', {enabled: false}),
+    temp: disableIfUnavailable('temp', {ntcEnabled: false}),
+    insectDim: disableIfUnavailable('insectDim', {enabled: false}),
+    pst: disableIfUnavailable('pst', {stages: 0}),
   };
 };
 
