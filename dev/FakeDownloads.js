@@ -17,7 +17,6 @@ export class FakeDownloads {
   }
 
   download = async ({url, fileName, maxBytes, onProgress, signal}) => {
-    this.files.delete(fileName);
     const {response, bytes, networkError} = await this.#fetchBytes(url, signal);
     if (signal?.aborted) {
       throw createDownloadError('cancelled', 'Download was cancelled');
