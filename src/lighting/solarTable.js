@@ -1,4 +1,4 @@
-import {DAY_MS, MINUTE_MS} from './calendar';
+import {DAYS_PER_YEAR, DAY_MS, MINUTE_MS} from './calendar';
 import {computeSolarDay} from './solar';
 
 export const POLAR_DAY = 32767;
@@ -16,23 +16,41 @@ const LEAP_DAY_ROW = 59;
 const REFERENCE_START_DAY = Date.UTC(2030, 0, 1) / DAY_MS;
 // 0.01° is about 1 km and a few seconds of sun time: a street shares one table.
 const GRID_CELLS_PER_DEGREE = 100;
+// Up to this latitude, interpolating between samples errs by less than 30 s.
+const MAX_INTERPOLATED_LAT = 60;
+const SAMPLE_STRIDE_DAYS = 5;
 
 let cachedTable = {key: null, bytes: null};
 
 const roundToGrid = (degrees) =>
   Math.round(degrees * GRID_CELLS_PER_DEGREE) / GRID_CELLS_PER_DEGREE;
 
-const computeSolarTable = ({lat, lon, utcOffsetMin}) => {
+/** Returns the unrounded `[sunrise, sunset]` values of a reference year's day. */
+const computeRow = (cell, dayIndex) => {
+  const day = REFERENCE_START_DAY + dayIndex;
+  const {sunrise, sunset, isPolarNight} = computeSolarDay({...cell, day});
+  const marker = isPolarNight ? POLAR_NIGHT : POLAR_DAY;
+  return [sunrise, sunset].map((event) =>
+    event === null ? marker : (event - day * DAY_MS) / MINUTE_MS,
+  );
+};
+
+const computeSolarTable = (cell) => {
+  const stride =
+    Math.abs(cell.lat) <= MAX_INTERPOLATED_LAT ? SAMPLE_STRIDE_DAYS : 1;
+  const samples = Array.from({length: DAYS_PER_YEAR / stride + 1}, (_, index) =>
+    computeRow(cell, index * stride),
+  );
   const view = new DataView(new ArrayBuffer(SOLAR_TABLE_BYTES));
   for (let row = 0; row < ROW_COUNT; row++) {
     // The reference year has no 29 February; that row takes 1 March.
-    const day = REFERENCE_START_DAY + (row > LEAP_DAY_ROW ? row - 1 : row);
-    const solarDay = computeSolarDay({lat, lon, day, utcOffsetMin});
-    const marker = solarDay.isPolarNight ? POLAR_NIGHT : POLAR_DAY;
-    const encodeEvent = (event) =>
-      event === null ? marker : Math.round((event - day * DAY_MS) / MINUTE_MS);
-    view.setInt16(row * ROW_BYTES, encodeEvent(solarDay.sunrise));
-    view.setInt16(row * ROW_BYTES + 2, encodeEvent(solarDay.sunset));
+    const position = (row > LEAP_DAY_ROW ? row - 1 : row) / stride;
+    const before = samples[Math.floor(position)];
+    const after = samples[Math.ceil(position)];
+    before.forEach((value, column) => {
+      const minutes = value + (after[column] - value) * (position % 1);
+      view.setInt16(row * ROW_BYTES + column * 2, Math.round(minutes));
+    });
   }
   return new Uint8Array(view.buffer);
 };
