@@ -1,0 +1,82 @@
+import {createSelector, createSlice} from '@reduxjs/toolkit';
+
+import {sessionEnded} from './sessionReducer';
+import {selectRecords} from './syncRecordReducer';
+
+const initialState = {
+  isOnline: true,
+  isSyncing: false,
+  hasFailed: false,
+  lastFullSyncAt: null,
+  invalidPaths: [],
+};
+
+const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    networkChanged: (state, {payload: isOnline}) => {
+      state.isOnline = isOnline;
+    },
+    syncStarted: (state) => {
+      state.isSyncing = true;
+    },
+    syncFinished: (state, {payload: {hasFailed}}) => {
+      state.isSyncing = false;
+      state.hasFailed = hasFailed;
+    },
+    fullSyncFinished: (state, {payload: time}) => {
+      state.lastFullSyncAt = time;
+    },
+    invalidDocumentsFound: (state, {payload: paths}) => {
+      state.invalidPaths.push(...paths);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(sessionEnded, ({isOnline}) => ({
+      ...initialState,
+      isOnline,
+    })),
+});
+
+export const {
+  networkChanged,
+  syncStarted,
+  syncFinished,
+  fullSyncFinished,
+  invalidDocumentsFound,
+} = syncSlice.actions;
+
+export const selectIsOnline = (state) => state.sync.isOnline;
+
+export const selectIsSyncing = (state) => state.sync.isSyncing;
+
+/** True if the last pass did not complete although the phone had a network. */
+export const selectHasSyncFailed = (state) => state.sync.hasFailed;
+
+/** When both collections were last downloaded in this session, or null. */
+export const selectLastFullSyncAt = (state) => state.sync.lastFullSyncAt;
+
+/** The `collection/id` of each server document skipped in this session. */
+export const selectInvalidPaths = (state) => state.sync.invalidPaths;
+
+const createCountSelector = (isCounted) =>
+  createSelector(
+    (state) => selectRecords(state, 'profiles'),
+    (state) => selectRecords(state, 'installations'),
+    (profiles, installations) =>
+      [...Object.values(profiles), ...Object.values(installations)].filter(
+        isCounted,
+      ).length,
+  );
+
+export const selectPendingCount = createCountSelector(
+  ({syncState}) => syncState === 'pending',
+);
+
+/** Without refused deletions, which no screen can show. */
+export const selectRefusedCount = createCountSelector(
+  ({syncState, isDeleted}) => syncState === 'refused' && !isDeleted,
+);
+
+export default syncSlice.reducer;
