@@ -16,13 +16,12 @@ const SCAN_OPTIONS = {
  * Starts and stops the one scan within Android's limit on starts. If the limit
  * would delay the next start, the scan keeps running instead of stopping.
  *
- * `getDemand()` returns 'needed', 'notNeeded' or 'impossible' (the adapter is
- * not on). Call `updateScan()` when it changes; that resolves once the scan
- * follows it.
+ * Call `updateScan()` when the result of `isNeeded()` changes, and
+ * `handleInterruption()` when the system has ended the scan.
  */
 export const createBleScan = ({
   getBleManager,
-  getDemand,
+  isNeeded,
   onDevice,
   onError,
   onStop,
@@ -30,7 +29,7 @@ export const createBleScan = ({
   // Monotonic times, which a change of the phone's clock does not affect.
   let startTimes = [];
   let isRunning = false;
-  let hasFailed = false;
+  let isInterrupted = false;
   let lastUpdate = Promise.resolve();
   let timeoutId;
 
@@ -39,16 +38,20 @@ export const createBleScan = ({
       ? 0
       : startTimes[0] + SCAN_START_WINDOW_MS - performance.now();
 
-  const handleError = (error) => {
-    hasFailed = true;
-    onError(error);
+  const handleInterruption = () => {
+    isInterrupted = true;
     updateScan();
+  };
+
+  const handleError = (error) => {
+    handleInterruption();
+    onError(error);
   };
 
   const startScan = async () => {
     startTimes = [...startTimes, performance.now()].slice(-MAX_SCAN_STARTS);
     isRunning = true;
-    hasFailed = false;
+    isInterrupted = false;
     await getBleManager()
       .startDeviceScan([SMP_SERVICE_UUID], SCAN_OPTIONS, (error, device) =>
         error ? handleError(error) : onDevice(device),
@@ -66,16 +69,16 @@ export const createBleScan = ({
     onStop();
   };
 
-  const applyDemand = async () => {
+  const startOrStopScan = async () => {
     clearTimeout(timeoutId);
-    if (isRunning && (hasFailed || getDemand() === 'impossible')) {
+    if (isRunning && isInterrupted) {
       await stopScan();
-      if (getDemand() === 'needed') {
+      if (isNeeded()) {
         timeoutId = setTimeout(updateScan, RESTART_DELAY_MS);
       }
       return;
     }
-    if (isRunning === (getDemand() === 'needed')) {
+    if (isRunning === isNeeded()) {
       return;
     }
     const delayMs = getStartDelayMs();
@@ -87,9 +90,9 @@ export const createBleScan = ({
   };
 
   const updateScan = () => {
-    lastUpdate = lastUpdate.then(applyDemand);
+    lastUpdate = lastUpdate.then(startOrStopScan);
     return lastUpdate;
   };
 
-  return {updateScan, isRunning: () => isRunning};
+  return {updateScan, handleInterruption, isRunning: () => isRunning};
 };

@@ -33,12 +33,8 @@ export const createBleScanner = (getBleManager) => {
     }
   };
 
-  const getDemand = () => {
-    if (adapterState !== 'PoweredOn') {
-      return 'impossible';
-    }
-    return watchers.size > 0 && !isPaused ? 'needed' : 'notNeeded';
-  };
+  const isNeeded = () =>
+    adapterState === 'PoweredOn' && watchers.size > 0 && !isPaused;
 
   // The state is followed for as long as a scan runs, because iOS ends a scan
   // without an error when Bluetooth is switched off.
@@ -58,7 +54,7 @@ export const createBleScanner = (getBleManager) => {
 
   const scan = createBleScan({
     getBleManager,
-    getDemand,
+    isNeeded,
     onDevice: handleDevice,
     onError: (bleError) => reportError(getPermanentError(bleError)),
     onStop: releaseIfIdle,
@@ -66,8 +62,12 @@ export const createBleScanner = (getBleManager) => {
 
   const handleState = (state) => {
     adapterState = state;
-    reportError(getStateError(state));
-    scan.updateScan();
+    if (state === 'PoweredOn') {
+      scan.updateScan();
+    } else {
+      scan.handleInterruption();
+      reportError(getStateError(state));
+    }
   };
 
   /** Reports advertisements until stopped. Scanning resumes after an error. */

@@ -52,5 +52,8 @@ export const formatDatetime = (epochMs) =>
 export const parseDatetime = (datetime) =>
   Date.parse(`${datetime.slice(0, 19)}Z`);
 
+export const areBytesEqual = (a, b) =>
+  a.length === b.length && a.every((byte, index) => byte === b[index]);
+
 export const computeUnlockHmac = (key, nonce) =>
   hmac(sha256, utf8ToBytes(key), nonce);

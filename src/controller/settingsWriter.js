@@ -11,7 +11,7 @@ import {
   readUtcOffsets,
   sendStartTimers,
 } from './lightingCommands';
-import {formatDatetime} from './lightingMessages';
+import {areBytesEqual, formatDatetime} from './lightingMessages';
 import {DEFAULT_TIMEOUT_MS} from './smpClient';
 import {COMMANDS} from './smpCommands';
 
@@ -33,6 +33,18 @@ const parseSetting = (value, schema, settingName) => {
   return result.data;
 };
 
+const isSameSolarLocation = (stored, expected) =>
+  stored !== null &&
+  stored.lat === expected.lat &&
+  stored.lon === expected.lon &&
+  areBytesEqual(stored.solarTable, expected.solarTable);
+
+const READ_BACKS = {
+  config: {readSetting: readConfig, isSame: isEqual},
+  location: {readSetting: readSolarLocation, isSame: isSameSolarLocation},
+  utcOffsets: {readSetting: readUtcOffsets, isSame: isEqual},
+};
+
 /** Like Promise.all, but rejects only when nothing is in flight any more. */
 const waitForAll = async (promises) => {
   await Promise.allSettled(promises);
@@ -50,12 +62,13 @@ export const createSettingsWriter = ({client, clock, readings}) => {
 
   // The controller handles requests in order, so a read-back is pipelined
   // behind its write.
-  const writeVerified = async (settingName, value, readSetting) => {
+  const writeVerified = async (settingName, value) => {
+    const {readSetting, isSame} = READ_BACKS[settingName];
     const [, storedValue] = await waitForAll([
       client.write(COMMANDS[settingName], value),
       readSetting(client),
     ]);
-    if (!isEqual(storedValue, value)) {
+    if (!isSame(storedValue, value)) {
       throw createMismatchError(settingName);
     }
     return storedValue;
@@ -72,17 +85,14 @@ export const createSettingsWriter = ({client, clock, readings}) => {
   };
 
   const writeClock = (utcOffsets) =>
-    waitForAll([
-      writeDatetime(),
-      writeVerified('utcOffsets', utcOffsets, readUtcOffsets),
-    ]);
+    waitForAll([writeDatetime(), writeVerified('utcOffsets', utcOffsets)]);
 
   const writeSolarLocation = async (solarLocation) => {
-    if (isEqual(solarLocation, verifiedSolarLocation)) {
+    if (isSameSolarLocation(verifiedSolarLocation, solarLocation)) {
       return;
     }
     verifiedSolarLocation = null;
-    await writeVerified('location', solarLocation, readSolarLocation);
+    await writeVerified('location', solarLocation);
     verifiedSolarLocation = solarLocation;
     lastLocation = solarLocation;
   };
@@ -122,7 +132,7 @@ export const createSettingsWriter = ({client, clock, readings}) => {
       writeClock(utcOffsets),
       location && writeSolarLocation({...location, solarTable}),
     ]);
-    const storedConfig = await writeVerified('config', config, readConfig);
+    const storedConfig = await writeVerified('config', config);
     return {
       config: storedConfig,
       startTimers: await startTimersIfNeeded(config),

@@ -1,6 +1,6 @@
-import isEqual from 'fast-deep-equal';
 import * as z from 'zod/mini';
 import {
+  areBytesEqual,
   computeUnlockHmac,
   solarLocationSchema,
   utcOffsetsSchema,
@@ -60,8 +60,9 @@ export const createLightingGroup = ({hardware, serial, key}) => {
     {
       ...COMMANDS.unlock,
       isPublic: true,
+      schema: z.object({hmac: z.instanceof(Uint8Array)}),
       write: ({hmac}, session) => {
-        session.isUnlocked = isEqual(
+        session.isUnlocked = areBytesEqual(
           hmac,
           computeUnlockHmac(key, session.nonce),
         );
