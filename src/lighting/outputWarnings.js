@@ -1,5 +1,5 @@
 import moment from 'moment';
-import {DAYS_PER_YEAR, DAY_MS, MINUTE_MS} from './calendar';
+import {DAYS_PER_YEAR, DAY_MS, HOUR_MS, MINUTE_MS} from './calendar';
 import {isDaylightAt, listDarkPeriods} from './daylight';
 import {listOutputSegments} from './outputSegments';
 import {clipPeriods, intersectPeriods, mergePeriods} from './periods';
@@ -22,7 +22,8 @@ const formatLocalTime = ({utcOffsets}, time, format) =>
 /** Returns the same local hours for every day that `bounds` touches. */
 const listDailyPeriods = ({utcOffsets}, bounds, [startHour, endHour]) => {
   const firstDay = getLocalDay(utcOffsets, bounds.startTime) - 1;
-  return Array.from({length: DAYS_PER_YEAR + 3}, (_, index) => ({
+  const lastDay = getLocalDay(utcOffsets, bounds.endTime);
+  return Array.from({length: lastDay - firstDay + 1}, (_, index) => ({
     startTime: resolveLocalTime(utcOffsets, firstDay + index, startHour * 60),
     endTime: resolveLocalTime(utcOffsets, firstDay + index, endHour * 60),
   }));
@@ -49,10 +50,21 @@ const countNights = ({utcOffsets}, periods) => {
   return nightDays.size;
 };
 
+// A year that starts at the current hour holds only 364 whole days.
 const describeFrequency = (count, noun) =>
-  count >= DAYS_PER_YEAR
+  count >= DAYS_PER_YEAR - 1
     ? 'all year'
     : `on ${count} ${noun}${count === 1 ? '' : 's'} in the coming year`;
+
+const describeGap = (site, {startTime, endTime}) => {
+  // Without a location, the end of the night is unknown.
+  if (site.solarTable === null) {
+    return formatLocalTime(site, startTime, 'ddd D MMM [at] HH:mm');
+  }
+  const start = formatLocalTime(site, startTime, 'ddd D MMM [from] HH:mm');
+  const endFormat = endTime - startTime < DAY_MS ? 'HH:mm' : 'ddd D MMM HH:mm';
+  return `${start} to ${formatLocalTime(site, endTime, endFormat)}`;
+};
 
 const findDarkStreetWarning = ({config, site, bounds, segments}) => {
   const nights = listNights(site, bounds);
@@ -62,27 +74,24 @@ const findDarkStreetWarning = ({config, site, bounds, segments}) => {
     return null;
   }
   // The message gives the whole gap, with its twilight.
-  const {startTime, endTime} = intersectPeriods(offPeriods, nights).find(
-    (period) => period.endTime > unlitPeriods[0].startTime,
+  const firstGap = intersectPeriods(offPeriods, nights).find(
+    ({endTime}) => endTime > unlitPeriods[0].startTime,
   );
   const frequency = describeFrequency(countNights(site, unlitPeriods), 'night');
-  const start = formatLocalTime(site, startTime, 'ddd D MMM [from] HH:mm');
-  const endFormat = endTime - startTime < DAY_MS ? 'HH:mm' : 'ddd D MMM HH:mm';
-  const end = formatLocalTime(site, endTime, endFormat);
   const sensorNote =
     config.sensor.enabled && config.sensor.level > 0
       ? ' Only the presence sensor lights it then.'
       : '';
   return {
     code: 'darkAtNight',
-    message: `The street is dark for part of the night. This applies ${frequency}, first on ${start} to ${end}.${sensorNote}`,
+    message: `The street is dark for part of the night. This applies ${frequency}, first on ${describeGap(site, firstGap)}.${sensorNote}`,
   };
 };
 
 const findOnAllDayWarning = ({site, bounds, segments}) => {
   const onPeriods = mergePeriods(segments.filter(({level}) => level > 0));
   const middays = listDailyPeriods(site, bounds, MIDDAY_HOURS);
-  const middayMs = (MIDDAY_HOURS[1] - MIDDAY_HOURS[0]) * 60 * MINUTE_MS;
+  const middayMs = (MIDDAY_HOURS[1] - MIDDAY_HOURS[0]) * HOUR_MS;
   const litMiddays = intersectPeriods(onPeriods, middays).filter(
     ({startTime, endTime}) =>
       endTime - startTime >= middayMs &&
@@ -102,8 +111,7 @@ const findOnAllDayWarning = ({site, bounds, segments}) => {
 
 /** Checks a year of output from `now`, with the supply always on. */
 export const listOutputWarnings = ({config, info, site, now}) => {
-  // One day more, so that the year holds 365 whole days whatever the hour.
-  const bounds = {startTime: now, endTime: now + (DAYS_PER_YEAR + 1) * DAY_MS};
+  const bounds = {startTime: now, endTime: now + DAYS_PER_YEAR * DAY_MS};
   const supply = 'alwaysOn';
   const segments = listOutputSegments({config, info, site, bounds, supply});
   return [
