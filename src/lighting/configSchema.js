@@ -28,7 +28,7 @@ export const isWithinLimit = (value, limit) =>
   value >= limit.min &&
   value <= limit.max;
 
-export const isValidTime = (time) => TIME_PATTERN.test(time);
+const isValidTime = (time) => TIME_PATTERN.test(time);
 
 export const isValidDate = (date) => dateSchema.safeParse(date).success;
 
