@@ -26,6 +26,16 @@ const baseProject = {
   modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
+const reactNativeProject = {
+  ...baseProject,
+  preset: 'jest-expo/ios',
+  transform: {'\\.mjs$': 'babel-jest'},
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '<rootDir>/mocks/screenSetup.js',
+  ],
+};
+
 const matchTests = (...directories) =>
   directories.map((directory) => `<rootDir>/${directory}/**/*.test.js`);
 
@@ -48,21 +58,15 @@ module.exports = {
       ),
     },
     {
-      ...baseProject,
+      ...reactNativeProject,
       displayName: 'screens',
-      preset: 'jest-expo/ios',
-      transform: {
-        '\\.mjs$': 'babel-jest',
-      },
-      setupFiles: [
-        'react-native-gesture-handler/jestSetup',
-        '<rootDir>/mocks/screenSetup.js',
-      ],
-      testMatch: matchTests(
-        '__tests__/acceptance',
-        '__tests__/views',
-        '__tests__/native',
-      ),
+      setupFilesAfterEnv: ['<rootDir>/mocks/screenTimers.js'],
+      testMatch: matchTests('__tests__/acceptance', '__tests__/views'),
+    },
+    {
+      ...reactNativeProject,
+      displayName: 'native',
+      testMatch: matchTests('__tests__/native'),
     },
     {
       ...baseProject,

@@ -1,0 +1,176 @@
+import isEqual from 'fast-deep-equal';
+
+import {needsStartTimersCommand} from '../../lighting/capabilities';
+import {repairHiddenValues} from '../../lighting/configRepair';
+import {validateConfig} from '../../lighting/configValidation';
+import {explainError, getErrorCode} from '../errorText';
+import {
+  selectControllerConfig,
+  selectDraft,
+  selectEditedConfig,
+  selectHasDraftConflict,
+} from '../reducers/configReducer';
+import {
+  clockSynced,
+  overrideChanged,
+  selectIsConnected,
+  selectIsWriting,
+  selectNeedsAppUpdate,
+  writeEnded,
+  writeStarted,
+} from '../reducers/connectionReducer';
+import {getDeviceLocation, selectDeviceById} from '../reducers/deviceReducer';
+import {showNotice} from '../reducers/noticeReducer';
+import {cacheConfig, discardDraft, rebaseDraft} from './configActions';
+import {updateDevice} from './deviceActions';
+import {recordWrite} from './historyActions';
+import {refreshSnapshot} from './snapshotActions';
+
+// Returns the code of the reason why `config` must not be sent, or null.
+const findWriteObstacle = (state, deviceId, config) => {
+  if (!selectIsConnected(state, deviceId)) {
+    return 'disconnected';
+  }
+  if (selectNeedsAppUpdate(state, deviceId)) {
+    return 'unsupportedConfigVersion';
+  }
+  if (selectIsWriting(state)) {
+    return 'busy';
+  }
+  const device = selectDeviceById(state, deviceId);
+  const [error] = validateConfig(config, {
+    info: device,
+    location: getDeviceLocation(device),
+  });
+  if (error === undefined) {
+    return null;
+  }
+  return error.code === 'locationMissing' ? error.code : 'invalidConfig';
+};
+
+const storeVerifiedWrite =
+  (deviceId, {config, location, startTimers}) =>
+  (dispatch, getState) => {
+    const device = selectDeviceById(getState(), deviceId);
+    dispatch(clockSynced());
+    dispatch(overrideChanged(null));
+    return Promise.all([
+      dispatch(cacheConfig(deviceId, {config, location})),
+      dispatch(
+        updateDevice(deviceId, {
+          // The location may have been edited again during the write.
+          isLocationUnwritten: !isEqual(getDeviceLocation(device), location),
+          isStartTimersPending: startTimers === 'failed',
+        }),
+      ),
+    ]);
+  };
+
+/**
+ * The one path by which settings reach a controller: validates `config`, writes
+ * it with the device's location, verifies it and records the attempt.
+ *
+ * `source` is 'edit', 'location', 'profile', 'batch' or 'replacement', and
+ * `details` are further fields of the history entry. Resolves to
+ * `{isSaved, errorCode, startTimers, historyEntryId}`.
+ */
+export const writeConfig =
+  ({deviceId, config, source, details}) =>
+  async (dispatch, getState, {connectionManager}) => {
+    const obstacle = findWriteObstacle(getState(), deviceId, config);
+    if (obstacle !== null) {
+      return {isSaved: false, errorCode: obstacle};
+    }
+    const device = selectDeviceById(getState(), deviceId);
+    const location = getDeviceLocation(device);
+    const before = selectControllerConfig(getState(), deviceId);
+    dispatch(writeStarted());
+    if (needsStartTimersCommand(config, device.firmware)) {
+      // Stored first: if the link drops after the controller has taken the
+      // config, its sun timers are inactive until the user starts them.
+      dispatch(updateDevice(deviceId, {isStartTimersPending: true}));
+    }
+
+    const {errorCode = null, startTimers} = await connectionManager
+      .writeSettings({config, location})
+      .catch((error) => ({errorCode: getErrorCode(error)}));
+
+    const isSaved = errorCode === null;
+    await dispatch(
+      isSaved
+        ? storeVerifiedWrite(deviceId, {config, location, startTimers})
+        : // The controller may now hold either config.
+          refreshSnapshot(),
+    );
+    const historyEntryId = await dispatch(
+      recordWrite({
+        deviceId,
+        source,
+        before,
+        after: config,
+        errorCode,
+        startTimers,
+        details,
+      }),
+    );
+    dispatch(writeEnded());
+    return {isSaved, errorCode, startTimers, historyEntryId};
+  };
+
+const describeWriteResult = ({isSaved, errorCode, startTimers}) => {
+  if (!isSaved) {
+    return {
+      tone: 'error',
+      title: 'Not saved to device',
+      description: explainError(errorCode),
+    };
+  }
+  if (startTimers === 'failed') {
+    return {
+      tone: 'warning',
+      title: 'Saved, but the sun timers have not started',
+      description: 'Start them before you leave, or they will not switch.',
+    };
+  }
+  return {
+    tone: 'success',
+    title: 'Saved to device',
+    description: 'Read back and matched.',
+  };
+};
+
+export const reportWriteResult =
+  (result) =>
+  (dispatch, getState, {haptics}) => {
+    const notice = describeWriteResult(result);
+    dispatch(showNotice(notice));
+    if (notice.tone === 'success') {
+      haptics.signalSuccess();
+    } else {
+      haptics.signalFailure();
+    }
+  };
+
+/** "Write to device": writes the edited config and reports the result. */
+export const writeEdits = (deviceId) => async (dispatch, getState) => {
+  const editedConfig = selectEditedConfig(getState(), deviceId);
+  const device = selectDeviceById(getState(), deviceId);
+  const result = selectHasDraftConflict(getState(), deviceId)
+    ? {isSaved: false, errorCode: 'draftConflict'}
+    : await dispatch(
+        writeConfig({
+          deviceId,
+          config: repairHiddenValues(editedConfig, device),
+          source: 'edit',
+        }),
+      );
+  const draft = selectDraft(getState(), deviceId);
+  if (result.isSaved && draft !== null) {
+    const isEditedDuringWrite = draft.config !== editedConfig;
+    await dispatch(
+      isEditedDuringWrite ? rebaseDraft(deviceId) : discardDraft(deviceId),
+    );
+  }
+  dispatch(reportWriteResult(result));
+  return result;
+};

@@ -1,0 +1,47 @@
+import {configureStore} from '@reduxjs/toolkit';
+
+import {reportCorruptRecord} from './actions/storageActions';
+import {createThunkServices} from './createThunkServices';
+import configReducer from './reducers/configReducer';
+import connectionReducer from './reducers/connectionReducer';
+import deviceReducer from './reducers/deviceReducer';
+import installationReducer from './reducers/installationReducer';
+import noticeReducer from './reducers/noticeReducer';
+import profileReducer from './reducers/profileReducer';
+import sessionReducer from './reducers/sessionReducer';
+import startupReducer from './reducers/startupReducer';
+import statusReducer from './reducers/statusReducer';
+import storageAlertReducer from './reducers/storageAlertReducer';
+import syncReducer from './reducers/syncReducer';
+
+const reducer = {
+  startup: startupReducer,
+  notice: noticeReducer,
+  storageAlert: storageAlertReducer,
+  devices: deviceReducer,
+  configs: configReducer,
+  connection: connectionReducer,
+  status: statusReducer,
+  session: sessionReducer,
+  profiles: profileReducer,
+  installations: installationReducer,
+  sync: syncReducer,
+};
+
+export const createAppStore = (services) => {
+  const extraArgument = createThunkServices(services, {
+    onCorruptRecord: () => store.dispatch(reportCorruptRecord()),
+  });
+  const store = configureStore({
+    reducer,
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: {extraArgument},
+        // Both checks traverse the whole state at every action, which stalls a
+        // debug build with thousands of devices.
+        immutableCheck: false,
+        serializableCheck: {ignoreState: true, warnAfter: Infinity},
+      }),
+  });
+  return store;
+};

@@ -1,0 +1,71 @@
+import {View} from 'react-native';
+
+import {TOUCH_TARGET_SIZE, radius, spacing} from '../../assets/metrics';
+import {TONES, createStyleHook, useColors} from '../../assets/theme';
+import AppText from './AppText';
+import Icon from './Icon';
+import Touchable from './Touchable';
+
+/** An inline message. `actions` is a list of `{title, onPress}`. */
+const Banner = ({tone = 'warning', icon, title, message, actions = []}) => {
+  const styles = useStyles();
+  const colors = useColors();
+  const {color, background, icon: toneIcon} = TONES[tone];
+  return (
+    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
+      <View accessible role="alert" aria-live="polite" style={styles.summary}>
+        <Icon name={icon ?? toneIcon} color={color} size={26} />
+        <View style={styles.texts}>
+          {title ? (
+            <AppText variant="value" color={color}>
+              {title}
+            </AppText>
+          ) : null}
+          {message ? (
+            <AppText variant="secondary" color={color}>
+              {message}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map((action) => (
+            <Touchable
+              key={action.title}
+              isDisabled={action.isDisabled}
+              onPress={() => action.onPress()}
+              style={styles.action}
+            >
+              <AppText variant="value">{action.title}</AppText>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const useStyles = createStyleHook((colors) => ({
+  banner: {gap: spacing.md, padding: spacing.md, borderRadius: radius.card},
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  texts: {flex: 1, gap: 2},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  action: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+  },
+}));
+
+export default Banner;

@@ -1,0 +1,87 @@
+import {View} from 'react-native';
+
+import {spacing} from '../../assets/metrics';
+import {createStyleHook} from '../../assets/theme';
+import AppText from './AppText';
+import Badge from './Badge';
+import Icon from './Icon';
+import RoundIcon from './RoundIcon';
+import Touchable from './Touchable';
+
+/**
+ * `badge` holds a Badge's props. `accessory` is a separate control at the end
+ * of the row. A pressable row with neither shows a chevron.
+ */
+const ListRow = ({
+  icon,
+  iconTone,
+  title,
+  subtitle,
+  badge,
+  accessory,
+  isDisabled,
+  onPress,
+}) => {
+  const styles = useStyles();
+  const bodyStyle = [styles.body, accessory && styles.bodyBeforeAccessory];
+  const label = [title, subtitle, badge?.label].filter(Boolean).join(', ');
+  const body = (
+    <>
+      {icon && <RoundIcon name={icon} tone={iconTone} />}
+      <View style={styles.texts}>
+        <AppText variant="label" numberOfLines={2}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText variant="secondary" color="textSecondary">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {badge && <Badge {...badge} />}
+      {onPress && !badge && !accessory && (
+        <Icon name="chevron-right" color="textSecondary" />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={label}
+          isDisabled={isDisabled}
+          onPress={() => onPress()}
+          style={bodyStyle}
+        >
+          {body}
+        </Touchable>
+      ) : (
+        <View accessible aria-label={label} style={bodyStyle}>
+          {body}
+        </View>
+      )}
+      {accessory}
+    </View>
+  );
+};
+
+const useStyles = createStyleHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+  },
+  body: {
+    flex: 1,
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  bodyBeforeAccessory: {paddingRight: 0},
+  texts: {flex: 1, gap: 2},
+}));
+
+export default ListRow;

@@ -1,0 +1,68 @@
+import {
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {radius, spacing} from '../../assets/metrics';
+import {createStyleHook} from '../../assets/theme';
+import AppText from './AppText';
+import {useBackButton} from './useBackButton';
+
+const SheetPanel = ({title, message, onClose, children}) => {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  useBackButton(onClose);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.scrim, {paddingTop: top + spacing.xl}]}
+    >
+      <Pressable
+        aria-hidden
+        onPress={() => onClose()}
+        style={StyleSheet.absoluteFill}
+      />
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={onClose}
+        style={styles.panel}
+      >
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            styles.content,
+            {paddingBottom: spacing.lg + bottom},
+          ]}
+        >
+          <AppText role="heading" variant="title" numberOfLines={3}>
+            {title}
+          </AppText>
+          {message ? <AppText color="textSecondary">{message}</AppText> : null}
+          {children}
+        </ScrollView>
+      </View>
+    </KeyboardAvoidingView>
+  );
+};
+
+const useStyles = createStyleHook((colors) => ({
+  scrim: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim},
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
+}));
+
+export default SheetPanel;

@@ -1,0 +1,59 @@
+import {useState} from 'react';
+
+import Button from './Button';
+import ButtonRow from './ButtonRow';
+import Sheet from './Sheet';
+import TextField from './TextField';
+
+/** Asks for one text of 1 to `maxLength` characters, and submits it trimmed. */
+const TextPromptSheet = ({
+  title,
+  message,
+  label,
+  initialText = '',
+  maxLength,
+  submitTitle = 'Save',
+  onSubmit,
+  onCancel,
+}) => {
+  const [text, setText] = useState(initialText);
+  const [error, setError] = useState(null);
+
+  const handleSubmit = () => {
+    const trimmedText = text.trim();
+    if (trimmedText === '') {
+      setError(`Enter a ${label.toLowerCase()}`);
+    } else if (trimmedText.length > maxLength) {
+      setError(`Use at most ${maxLength} characters`);
+    } else {
+      onSubmit(trimmedText);
+    }
+  };
+
+  // A stray touch beside the sheet must not discard typed text.
+  const handleClose = () => text === initialText && onCancel();
+
+  return (
+    <Sheet title={title} message={message} onClose={handleClose}>
+      <TextField
+        label={label}
+        value={text}
+        error={error}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onChangeText={(newText) => {
+          setText(newText);
+          setError(null);
+        }}
+        onSubmitEditing={handleSubmit}
+      />
+      <ButtonRow>
+        <Button title="Cancel" variant="secondary" onPress={onCancel} />
+        <Button title={submitTitle} onPress={handleSubmit} />
+      </ButtonRow>
+    </Sheet>
+  );
+};
+
+export default TextPromptSheet;

@@ -1,0 +1,45 @@
+import {useSelector} from 'react-redux';
+
+import {hasTunableWhite} from '../../lighting/capabilities';
+import {selectControllerConfig} from '../../redux/reducers/configReducer';
+import {selectIsConnected} from '../../redux/reducers/connectionReducer';
+import Content from '../components/Content';
+import LampIllustration from '../components/LampIllustration';
+import StateView from '../components/StateView';
+import DeviceAlerts from '../device/DeviceAlerts';
+import LampCard from './LampCard';
+import LiveControls from './LiveControls';
+import LiveStatusBar from './LiveStatusBar';
+
+const LiveTab = ({device}) => {
+  const isConnected = useSelector((state) =>
+    selectIsConnected(state, device.id),
+  );
+  const config = useSelector((state) =>
+    selectControllerConfig(state, device.id),
+  );
+  if (!isConnected) {
+    return (
+      <Content>
+        <StateView
+          illustration={<LampIllustration outputPct={0} />}
+          message="Connect to control the lamp. Until then it follows its own settings."
+        />
+      </Content>
+    );
+  }
+
+  const hasColour = config !== null && hasTunableWhite(config);
+  return (
+    <>
+      <Content>
+        <DeviceAlerts device={device} />
+        <LampCard hasColour={hasColour} />
+        <LiveControls device={device} hasColour={hasColour} />
+      </Content>
+      <LiveStatusBar />
+    </>
+  );
+};
+
+export default LiveTab;

@@ -1,0 +1,46 @@
+import {useSelector} from 'react-redux';
+
+import {summarizeSection} from '../../lighting/configText';
+import {INPUT_LABELS, KIND_LABELS} from '../../lighting/infoSchema';
+import {selectControllerConfig} from '../../redux/reducers/configReducer';
+import {selectNeedsAppUpdate} from '../../redux/reducers/connectionReducer';
+import ConfigSummary from '../components/ConfigSummary';
+import Content from '../components/Content';
+import FactRow from '../components/FactRow';
+import RowGroup from '../components/RowGroup';
+import SectionTitle from '../components/SectionTitle';
+import DeviceAlerts from '../device/DeviceAlerts';
+
+const describeInputs = (inputs) =>
+  inputs.length === 0
+    ? 'None'
+    : inputs.map((input) => INPUT_LABELS[input]).join(', ');
+
+const OverviewTab = ({device}) => {
+  // A config cached before the controller moved to a newer format is stale.
+  const config = useSelector((state) =>
+    selectNeedsAppUpdate(state, device.id)
+      ? null
+      : selectControllerConfig(state, device.id),
+  );
+  return (
+    <Content>
+      <DeviceAlerts device={device} />
+      <SectionTitle>Hardware</SectionTitle>
+      <RowGroup>
+        <FactRow label="Type" value={KIND_LABELS[device.kind]} />
+        <FactRow label="Serial number" value={device.serial} />
+        <FactRow label="Firmware" value={device.firmware} />
+        <FactRow label="Power" value={`${device.powerW} W`} />
+        <FactRow label="Channel" value={`${device.channel}`} />
+        {config && (
+          <FactRow label="Output" value={summarizeSection('output', config)} />
+        )}
+        <FactRow label="Inputs" value={describeInputs(device.inputs)} />
+      </RowGroup>
+      {config && <ConfigSummary config={config} />}
+    </Content>
+  );
+};
+
+export default OverviewTab;
