@@ -69,7 +69,7 @@ const ERROR_TEXTS = {
     title: 'Polelux needs an update',
     advice: 'This controller’s settings are newer than the app can read.',
   },
-  invalidConfig: {
+  invalidSettings: {
     title: 'Some settings are not valid',
     advice: 'Correct the marked settings in Config, then write again.',
   },

@@ -2,10 +2,14 @@ import {configureStore} from '@reduxjs/toolkit';
 
 import {reportCorruptRecord} from './actions/storageActions';
 import {createThunkServices} from './createThunkServices';
+import batchReducer from './reducers/batchReducer';
 import configReducer from './reducers/configReducer';
 import connectionReducer from './reducers/connectionReducer';
 import deviceReducer from './reducers/deviceReducer';
+import firmwareReducer from './reducers/firmwareReducer';
+import historyReducer from './reducers/historyReducer';
 import installationReducer from './reducers/installationReducer';
+import nearbyReducer from './reducers/nearbyReducer';
 import noticeReducer from './reducers/noticeReducer';
 import profileReducer from './reducers/profileReducer';
 import sessionReducer from './reducers/sessionReducer';
@@ -26,6 +30,10 @@ const reducer = {
   profiles: profileReducer,
   installations: installationReducer,
   sync: syncReducer,
+  firmware: firmwareReducer,
+  history: historyReducer,
+  batch: batchReducer,
+  nearby: nearbyReducer,
 };
 
 export const createAppStore = (services) => {

@@ -1,7 +1,10 @@
+import {createBatchStorage} from './batchStorage';
 import {createConfigStorage, createDraftStorage} from './configStorage';
 import {createControllerKeyStorage} from './controllerKeyStorage';
 import {createDemoStorage} from './demoStorage';
 import {createDeviceStorage} from './deviceStorage';
+import {createFirmwareStorage} from './firmwareStorage';
+import {createHistoryStorage} from './historyStorage';
 import {createInstallationStorage} from './installationStorage';
 import {createProfileStorage} from './profileStorage';
 import {createRecordStore} from './recordStore';
@@ -22,6 +25,9 @@ export const createStorage = ({
     session: createSessionStorage(recordStore),
     profiles: createProfileStorage(recordStore),
     installations: createInstallationStorage(recordStore),
+    firmware: createFirmwareStorage(recordStore),
+    history: createHistoryStorage(recordStore),
+    batches: createBatchStorage(recordStore),
     controllerKeys: createControllerKeyStorage(secureStorage),
   };
 };

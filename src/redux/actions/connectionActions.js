@@ -13,6 +13,7 @@ import {
   selectConnectionPhase,
 } from '../reducers/connectionReducer';
 import {statusReceived} from '../reducers/statusReducer';
+import {finishPendingUpdate} from './firmwareActions';
 import {requestPermission} from './permissionActions';
 import {applySnapshot} from './snapshotActions';
 import {persist} from './storageActions';
@@ -78,6 +79,7 @@ export const connectDevice =
       ];
       dispatch(connectionOpened());
       await Promise.all(storageWrites);
+      await dispatch(finishPendingUpdate(deviceId));
       return {errorCode: null};
     } catch (error) {
       const errorCode = getErrorCode(error);

@@ -45,7 +45,7 @@ const findWriteObstacle = (state, deviceId, config) => {
   if (error === undefined) {
     return null;
   }
-  return error.code === 'locationMissing' ? error.code : 'invalidConfig';
+  return error.code === 'locationMissing' ? error.code : 'invalidSettings';
 };
 
 const storeVerifiedWrite =

@@ -2,12 +2,42 @@ import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createStackNavigator} from '@react-navigation/stack';
 
 import {useColors} from '../../assets/theme';
+import {accountScreens} from '../account/accountScreens';
+import {batchScreens} from '../batch/batchScreens';
 import {useReducedMotion} from '../components/useReducedMotion';
+import {configScreens} from '../config/configScreens';
+import {demoScreens} from '../demo/demoScreens';
 import ConnectingScreen from '../device/ConnectingScreen';
 import DeviceScreen from '../device/DeviceScreen';
+import {exportScreens} from '../export/exportScreens';
+import {firmwareScreens} from '../firmware/firmwareScreens';
+import {historyScreens} from '../history/historyScreens';
+import {nearbyScreens} from '../nearby/nearbyScreens';
+import {overviewScreens} from '../overview/overviewScreens';
+import {profilesScreens} from '../profiles/profilesScreens';
+import {replaceScreens} from '../replace/replaceScreens';
 import EnterCodeScreen from '../scan/EnterCodeScreen';
 import ScanScreen from '../scan/ScanScreen';
 import MainTabs from './MainTabs';
+
+const SCREENS = {
+  Main: MainTabs,
+  Scan: ScanScreen,
+  EnterCode: EnterCodeScreen,
+  Connecting: ConnectingScreen,
+  Device: DeviceScreen,
+  ...accountScreens,
+  ...batchScreens,
+  ...configScreens,
+  ...demoScreens,
+  ...exportScreens,
+  ...firmwareScreens,
+  ...historyScreens,
+  ...nearbyScreens,
+  ...overviewScreens,
+  ...profilesScreens,
+  ...replaceScreens,
+};
 
 const Stack = createStackNavigator();
 
@@ -29,11 +59,9 @@ const RootNavigator = () => {
           cardStyle: {flex: 1},
         }}
       >
-        <Stack.Screen name="Main" component={MainTabs} />
-        <Stack.Screen name="Scan" component={ScanScreen} />
-        <Stack.Screen name="EnterCode" component={EnterCodeScreen} />
-        <Stack.Screen name="Connecting" component={ConnectingScreen} />
-        <Stack.Screen name="Device" component={DeviceScreen} />
+        {Object.entries(SCREENS).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

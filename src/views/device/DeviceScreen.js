@@ -6,6 +6,8 @@ import {selectConnectionPhase} from '../../redux/reducers/connectionReducer';
 import {selectDeviceById} from '../../redux/reducers/deviceReducer';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
+import ConfigTab from '../config/ConfigTab';
+import FirmwareTab from '../firmware/FirmwareTab';
 import LiveTab from '../live/LiveTab';
 import OverviewTab from '../overview/OverviewTab';
 import DeviceMenu from './DeviceMenu';
@@ -16,7 +18,9 @@ import {useOverrideRelease} from './useOverrideRelease';
 
 const TABS = {
   Live: LiveTab,
+  Config: ConfigTab,
   Overview: OverviewTab,
+  Firmware: FirmwareTab,
 };
 
 const PHASE_LABELS = {

@@ -10,6 +10,7 @@ import FactRow from '../components/FactRow';
 import RowGroup from '../components/RowGroup';
 import SectionTitle from '../components/SectionTitle';
 import DeviceAlerts from '../device/DeviceAlerts';
+import InstallationSection from './InstallationSection';
 
 const describeInputs = (inputs) =>
   inputs.length === 0
@@ -26,6 +27,7 @@ const OverviewTab = ({device}) => {
   return (
     <Content>
       <DeviceAlerts device={device} />
+      <InstallationSection device={device} />
       <SectionTitle>Hardware</SectionTitle>
       <RowGroup>
         <FactRow label="Type" value={KIND_LABELS[device.kind]} />
