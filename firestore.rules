@@ -94,7 +94,8 @@ service cloud.firestore {
     }
 
     match /profiles/{id} {
-      allow read: if isMissing() || isSameOperator(resource.data);
+      allow get: if isMissing() || isSameOperator(resource.data);
+      allow list: if isSameOperator(resource.data);
       allow create: if isOwner(request.resource.data)
         && isValidProfile(request.resource.data)
         && !exists(getTombstonePath('profiles', id));
@@ -106,7 +107,8 @@ service cloud.firestore {
 
     // The id derives from the serial, so a later edit may create the record again.
     match /installations/{id} {
-      allow read: if isMissing() || isSameOperator(resource.data);
+      allow get: if isMissing() || isSameOperator(resource.data);
+      allow list: if isSameOperator(resource.data);
       allow create: if isOwner(request.resource.data)
         && isValidInstallation(request.resource.data)
         && (!exists(getTombstonePath('installations', id))

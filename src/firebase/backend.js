@@ -1,6 +1,6 @@
 import {initializeApp} from 'firebase/app';
 import {initializeAuth} from 'firebase/auth';
-import {getFirestore} from 'firebase/firestore/lite';
+import {getFirestore, setLogLevel} from 'firebase/firestore/lite';
 import {getFunctions} from 'firebase/functions';
 import {createAuthentication} from './authentication';
 import {createDocumentStore} from './documentStore';
@@ -24,6 +24,8 @@ export const createFirebaseBackend = ({
 
   const getClients = () => {
     if (clients === null) {
+      // By default each failed request is logged with its data, locations included.
+      setLogLevel('silent');
       const app = initializeApp(options, appName);
       const auth = initializeAuth(app, {persistence: createPersistence()});
       const firestore = getFirestore(app);

@@ -77,13 +77,13 @@ export const mergeServerDocument = (record, serverDocument) => {
   if (record === null || record.syncState === 'synced') {
     return serverDocument && markRecordSynced(record, serverDocument);
   }
-  if (serverDocument !== null) {
-    const hasNewOwner = serverDocument.ownerId !== record.document.ownerId;
-    return {
-      ...rebaseRecord(record, serverDocument),
-      syncState: hasNewOwner ? 'pending' : record.syncState,
-    };
+  if (serverDocument === null) {
+    return record;
   }
-  // The document that caused a refusal is gone, so the write may now succeed.
-  return record.isOnServer ? {...record, syncState: 'pending'} : record;
+  // A refused write may succeed after the document was reassigned.
+  const hasNewOwner = serverDocument.ownerId !== record.document.ownerId;
+  return {
+    ...rebaseRecord(record, serverDocument),
+    syncState: hasNewOwner ? 'pending' : record.syncState,
+  };
 };

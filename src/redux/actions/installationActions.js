@@ -30,8 +30,9 @@ const findDeviceChanges = (device, {document, publishedPhotoUri = null}) => {
     !isSameLocation(device, document) &&
     (device.locationUpdatedAt ?? 0) >= (document.locationUpdatedAt ?? 0);
   const hasNewPhoto =
-    device.photoUri !== publishedPhotoUri &&
-    (device.photoUri !== null || document.photoUrl === publishedPhotoUri);
+    device.photoUri === null
+      ? publishedPhotoUri !== null && document.photoUrl === publishedPhotoUri
+      : device.photoUri !== publishedPhotoUri || document.photoUrl === null;
   return {
     ...(hasNewName && {name: device.name}),
     ...(hasNewLocation && pickLocation(device)),
