@@ -102,6 +102,17 @@ test('an edit made offline survives a restart and goes out', async () => {
   expect(await readServerRecords()).toMatchObject([{lat: 0, lon: 0}]);
 });
 
+test('an edit right after start-up adds to the stored pending write', async () => {
+  phone.network.setOnline(false);
+  await editDevice(phone, {photoUri: null});
+  phone = await phone.restart({isOnline: false});
+  await editDevice(phone, {name: 'Renamed'});
+  await reconnect(phone);
+  expect(await readServerRecords()).toMatchObject([
+    {name: 'Renamed', photoUrl: null},
+  ]);
+});
+
 test('publishing without a change queues nothing', async () => {
   phone.network.setOnline(false);
   await phone.dispatch(publishInstallation(deviceId));

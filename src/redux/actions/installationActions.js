@@ -12,7 +12,7 @@ import {persist} from './storageActions';
 import {requestSync} from './syncActions';
 import {INSTALLATIONS, isSameLocation, pickLocation} from './syncCollections';
 import {downloadInstallations} from './syncDownloadActions';
-import {storeRecords} from './syncRecordActions';
+import {loadRecords, storeRecords} from './syncRecordActions';
 
 const createEmptyFields = (serial) => ({
   name: serial,
@@ -47,6 +47,7 @@ const findDeviceChanges = (device, {document, publishedPhotoUri = null}) => {
 export const publishInstallation =
   (deviceId) =>
   async (dispatch, getState, {clock}) => {
+    await dispatch(loadRecords(INSTALLATIONS));
     const session = selectSession(getState());
     const device = selectDeviceById(getState(), deviceId);
     if (session === null || device === null || device.isDemo) {
@@ -76,6 +77,7 @@ export const publishInstallation =
 export const forgetInstallation =
   ({deviceId, shouldDeleteSharedRecord}) =>
   async (dispatch, getState, {clock, storage}) => {
+    await dispatch(loadRecords(INSTALLATIONS));
     const installation = selectInstallation(getState(), deviceId);
     if (installation?.isOwn && shouldDeleteSharedRecord) {
       const now = clock.now();
@@ -102,6 +104,7 @@ export const forgetInstallation =
 export const refreshInstallation =
   (deviceId) =>
   async (dispatch, getState, {network}) => {
+    await dispatch(loadRecords(INSTALLATIONS));
     const userId = selectUserId(getState());
     const device = selectDeviceById(getState(), deviceId);
     if (userId === null || device === null || !(await network.isOnline())) {

@@ -2,8 +2,7 @@ import {showNotice} from '../reducers/noticeReducer';
 import {
   selectUserId,
   sessionEnded,
-  sessionRefreshed,
-  sessionStarted,
+  sessionSaved,
   signInUnavailable,
   selectIsSigningIn,
   signInFinished,
@@ -12,6 +11,8 @@ import {
 import {createSignInError, findCredentialError} from './sessionErrors';
 import {persist} from './storageActions';
 import {startSync, watchNetwork} from './syncActions';
+import {PROFILES} from './syncCollections';
+import {loadRecords} from './syncRecordActions';
 
 const SESSION_ENDING_CODES = ['sessionExpired', 'accountDisabled', 'notStaff'];
 
@@ -51,7 +52,7 @@ const refreshSession =
     try {
       const session = await firebase.authentication.refreshSession();
       if (session.userId === userId && selectUserId(getState()) === userId) {
-        dispatch(sessionRefreshed(session));
+        dispatch(sessionSaved(session));
         await dispatch(persist(storage.session.set(session)));
       }
     } catch (error) {
@@ -64,15 +65,11 @@ const refreshSession =
 
 const startSession =
   (session) =>
-  async (dispatch, getState, {firebase, storage}) => {
+  async (dispatch, getState, {firebase}) => {
     const {userId} = session;
-    const records = {
-      profiles: await storage.profiles.getAccountCollection(userId).getAll(),
-      installations: await storage.installations
-        .getAccountCollection(userId)
-        .getAll(),
-    };
-    dispatch(sessionStarted({session, records}));
+    dispatch(sessionSaved(session));
+    // Installations can number thousands, so start-up leaves them to the first pass.
+    await dispatch(loadRecords(PROFILES));
     const stopWatching = firebase.authentication.watchUser((sdkUserId) => {
       if (sdkUserId !== userId) {
         stopWatching();
@@ -111,10 +108,11 @@ const attemptSignIn =
     await dispatch(signOut());
     try {
       const session = await firebase.authentication.signIn(credentials);
-      await dispatch(startSession(session));
       await dispatch(persist(storage.session.set(session)));
+      await dispatch(startSession(session));
       return null;
     } catch (error) {
+      await dispatch(signOut());
       return createSignInError(error.code);
     }
   };

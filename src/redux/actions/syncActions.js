@@ -10,6 +10,7 @@ import {
 } from '../reducers/syncReducer';
 import {INSTALLATIONS, PROFILES} from './syncCollections';
 import {downloadInstallations, downloadProfiles} from './syncDownloadActions';
+import {loadRecords} from './syncRecordActions';
 import {uploadRecords} from './syncUploadActions';
 
 // Downloading installations costs one read per device on the phone.
@@ -44,6 +45,7 @@ const syncCollections =
 const runSyncPass =
   ({userId, isManual, refreshSession}) =>
   async (dispatch, getState, {network}) => {
+    await dispatch(loadRecords(INSTALLATIONS));
     if (!(await network.isOnline()) || selectUserId(getState()) !== userId) {
       return false;
     }

@@ -1,6 +1,31 @@
 import {selectUserId} from '../reducers/sessionReducer';
-import {recordsChanged, selectRecord} from '../reducers/syncRecordReducer';
+import {
+  recordsChanged,
+  recordsLoaded,
+  selectRecord,
+} from '../reducers/syncRecordReducer';
+import {selectIsCollectionLoaded} from '../reducers/syncReducer';
 import {persist} from './storageActions';
+
+/** Reads the signed-in account's records once. Await it before using them. */
+export const loadRecords =
+  ({name}) =>
+  async (dispatch, getState, {storage}) => {
+    const userId = selectUserId(getState());
+    const isNeeded = () =>
+      userId !== null &&
+      selectUserId(getState()) === userId &&
+      !selectIsCollectionLoaded(getState(), name);
+    if (!isNeeded()) {
+      return;
+    }
+    const recordsById = await storage[name]
+      .getAccountCollection(userId)
+      .getAll();
+    if (isNeeded()) {
+      dispatch(recordsLoaded({collectionName: name, recordsById}));
+    }
+  };
 
 /**
  * Puts the signed-in account's records in the state and in storage; a null record

@@ -13,11 +13,7 @@ const sessionSlice = createSlice({
     signInFinished: (state) => {
       state.isSigningIn = false;
     },
-    /** Payload: `{session, records: {profiles, installations}}`. */
-    sessionStarted: (state, {payload}) => {
-      state.current = payload.session;
-    },
-    sessionRefreshed: (state, {payload: session}) => {
+    sessionSaved: (state, {payload: session}) => {
       state.current = session;
     },
     sessionEnded: (state) => {
@@ -30,8 +26,7 @@ export const {
   signInUnavailable,
   signInStarted,
   signInFinished,
-  sessionStarted,
-  sessionRefreshed,
+  sessionSaved,
   sessionEnded,
 } = sessionSlice.actions;
 

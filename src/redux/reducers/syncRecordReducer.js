@@ -1,6 +1,9 @@
 import {createAction, createReducer} from '@reduxjs/toolkit';
 
-import {sessionEnded, sessionStarted} from './sessionReducer';
+import {sessionEnded} from './sessionReducer';
+
+/** Payload: `{collectionName, recordsById}`. */
+export const recordsLoaded = createAction('sync/recordsLoaded');
 
 /** Payload: `{collectionName, recordsById}`. A null record is removed. */
 export const recordsChanged = createAction('sync/recordsChanged');
@@ -9,9 +12,8 @@ export const recordsChanged = createAction('sync/recordsChanged');
 export const createSyncRecordReducer = (collectionName) =>
   createReducer({}, (builder) =>
     builder
-      .addCase(
-        sessionStarted,
-        (state, {payload}) => payload.records[collectionName],
+      .addCase(recordsLoaded, (state, {payload}) =>
+        payload.collectionName === collectionName ? payload.recordsById : state,
       )
       .addCase(sessionEnded, () => ({}))
       .addCase(recordsChanged, (state, {payload}) => {

@@ -1,7 +1,7 @@
 import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 import {sessionEnded} from './sessionReducer';
-import {selectRecords} from './syncRecordReducer';
+import {recordsLoaded, selectRecords} from './syncRecordReducer';
 
 const initialState = {
   isOnline: true,
@@ -9,6 +9,7 @@ const initialState = {
   hasFailed: false,
   lastFullSyncAt: null,
   invalidPaths: [],
+  loadedCollections: [],
 };
 
 const syncSlice = createSlice({
@@ -33,10 +34,14 @@ const syncSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(sessionEnded, ({isOnline}) => ({
-      ...initialState,
-      isOnline,
-    })),
+    builder
+      .addCase(recordsLoaded, (state, {payload}) => {
+        state.loadedCollections.push(payload.collectionName);
+      })
+      .addCase(sessionEnded, ({isOnline}) => ({
+        ...initialState,
+        isOnline,
+      })),
 });
 
 export const {
@@ -48,6 +53,9 @@ export const {
 } = syncSlice.actions;
 
 export const selectIsOnline = (state) => state.sync.isOnline;
+
+export const selectIsCollectionLoaded = (state, collectionName) =>
+  state.sync.loadedCollections.includes(collectionName);
 
 export const selectIsSyncing = (state) => state.sync.isSyncing;
 
