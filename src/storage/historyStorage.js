@@ -83,8 +83,12 @@ export const createHistoryStorage = (recordStore) => {
 
   const getMany = async (entryIds) => {
     const entries = await readPages(entryIds.map(getPageIndex));
-    const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
-    return entryIds.map((id) => entriesById.get(id) ?? null);
+    const requestedIds = new Set(entryIds);
+    return Object.fromEntries(
+      entries
+        .filter(({id}) => requestedIds.has(id))
+        .map((entry) => [entry.id, entry]),
+    );
   };
 
   const getUsage = async () => {
@@ -128,7 +132,7 @@ export const createHistoryStorage = (recordStore) => {
     list: serialize(list),
     /** The entries from `startTime` to before `endTime`, oldest first. */
     listPeriod: serialize(listPeriod),
-    /** Resolves to one entry or null for each id, in that order. */
+    /** Resolves to `{[id]: entry}`, without the ids that have no entry. */
     getMany: serialize(getMany),
     getLastWrites: serialize(index.getLastWrites),
     /** Resolves to `{[configId]: config}`. */

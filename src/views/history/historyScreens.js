@@ -1,1 +1,7 @@
-export const historyScreens = {};
+import HistoryEntryScreen from './HistoryEntryScreen';
+import HistoryScreen from './HistoryScreen';
+
+export const historyScreens = {
+  History: HistoryScreen,
+  HistoryEntry: HistoryEntryScreen,
+};
