@@ -13,6 +13,7 @@ import {createEmulatorBackend} from './createEmulatorBackend';
 import {createFakeServices} from './createFakeServices';
 import PreviewPage from './preview/PreviewPage';
 import {downloadSharedFile} from './preview/downloadSharedFile';
+import {storeSampleDevices} from './sampleDevices';
 
 const camera = createFakeCamera();
 const services = createFakeServices({
@@ -27,8 +28,9 @@ const services = createFakeServices({
   components: {QrCamera: camera.QrCamera, DateTimePicker: FakeDateTimePicker},
 });
 
-// Browser tests and screenshot scenes control the fakes through this.
+// Browser tests and screenshot scenes control the fakes through these.
 window.services = services;
+window.storeSampleDevices = (count) => storeSampleDevices(services, count);
 
 const Root = () => (
   <PreviewPage services={services}>

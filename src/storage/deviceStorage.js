@@ -1,20 +1,31 @@
 import * as z from 'zod/mini';
 
-import {infoSchema} from '../lighting/infoSchema';
+import {KIND_LABELS} from '../lighting/infoSchema';
 
-const deviceSchema = z.extend(infoSchema, {
-  id: z.string(),
-  serial: z.string(),
-  isDemo: z.boolean(),
-  name: z.string(),
-  lastConnectedAt: z.nullable(z.number()),
-  photoUri: z.nullable(z.string()),
-  lat: z.nullable(z.number()),
-  lon: z.nullable(z.number()),
-  locationUpdatedAt: z.nullable(z.number()),
-  isLocationUnwritten: z.boolean(),
-  isStartTimersPending: z.boolean(),
-});
+const isNumberOrNull = (value) => value === null || typeof value === 'number';
+
+// One predicate, because every device is checked at start-up, and an object
+// schema doubles the load time of 5,000 devices in an interpreter.
+const isDevice = (record) =>
+  typeof record?.id === 'string' &&
+  typeof record.serial === 'string' &&
+  typeof record.name === 'string' &&
+  typeof record.isDemo === 'boolean' &&
+  record.kind in KIND_LABELS &&
+  typeof record.firmware === 'string' &&
+  typeof record.powerW === 'number' &&
+  typeof record.channel === 'number' &&
+  Array.isArray(record.inputs) &&
+  typeof record.cctMinK === 'number' &&
+  typeof record.cctMaxK === 'number' &&
+  isNumberOrNull(record.lastConnectedAt) &&
+  (record.photoUri === null || typeof record.photoUri === 'string') &&
+  typeof record.pendingPhoto === 'object' &&
+  isNumberOrNull(record.lat) &&
+  typeof record.lon === typeof record.lat &&
+  isNumberOrNull(record.locationUpdatedAt) &&
+  typeof record.isLocationUnwritten === 'boolean' &&
+  typeof record.isStartTimersPending === 'boolean';
 
 export const createDeviceStorage = (recordStore) =>
-  recordStore.createCollection('device', deviceSchema);
+  recordStore.createCollection('device', z.custom(isDevice));

@@ -46,12 +46,16 @@ export const createRecordStore = ({keyValueStorage, onCorruptRecord}) => {
   };
 
   const quarantineRecord = async (key, text) => {
-    await keyValueStorage.setItem(
-      `${CORRUPT_KEY_PREFIX}${key}/${Date.now()}`,
-      text,
-    );
-    await keyValueStorage.removeItem(key);
     onCorruptRecord(key);
+    try {
+      await keyValueStorage.setItem(
+        `${CORRUPT_KEY_PREFIX}${key}/${Date.now()}`,
+        text,
+      );
+      await keyValueStorage.removeItem(key);
+    } catch {
+      // On a full disk the record stays under its key, and the next read retries.
+    }
   };
 
   const parseRecord = (text, schema) => {

@@ -7,6 +7,7 @@ import {
   selectCachedConfig,
   selectControllerConfig,
   selectDraft,
+  selectHasDraftConflict,
 } from '../reducers/configReducer';
 import {showNotice} from '../reducers/noticeReducer';
 import {persist} from './storageActions';
@@ -46,18 +47,20 @@ export const discardDraft =
 const saveDraft =
   (deviceId, draft) =>
   (dispatch, getState, {storage}) => {
-    if (isEqual(draft.config, selectControllerConfig(getState(), deviceId))) {
-      return dispatch(discardDraft(deviceId));
-    }
     dispatch(draftSaved({deviceId, draft}));
     return dispatch(persist(storage.drafts.set(deviceId, draft)));
   };
 
 /** Stores `config` as the device's unwritten edits. */
 export const editConfig = (deviceId, config) => (dispatch, getState) => {
-  const baseConfig =
-    selectDraft(getState(), deviceId)?.baseConfig ??
-    selectControllerConfig(getState(), deviceId);
+  const controllerConfig = selectControllerConfig(getState(), deviceId);
+  if (isEqual(config, controllerConfig)) {
+    return dispatch(discardDraft(deviceId));
+  }
+  // An edit does not resolve a conflict; the user does.
+  const baseConfig = selectHasDraftConflict(getState(), deviceId)
+    ? selectDraft(getState(), deviceId).baseConfig
+    : controllerConfig;
   return dispatch(saveDraft(deviceId, {baseConfig, config}));
 };
 
@@ -70,18 +73,14 @@ export const rebaseDraft = (deviceId) => (dispatch, getState) =>
     }),
   );
 
-/** Records a config read from the controller; edits equal to it are complete. */
+/**
+ * Records what a controller holds. Edits stay even if they equal it: only a
+ * verified write, with its clock and start-timers command, completes them.
+ */
 export const cacheConfig =
   (deviceId, {config, location}) =>
-  async (dispatch, getState, {storage, clock}) => {
+  (dispatch, getState, {storage, clock}) => {
     const cachedConfig = {config, location, readAt: clock.now()};
     dispatch(configCached({deviceId, cachedConfig}));
-    const isDraftWritten = isEqual(
-      selectDraft(getState(), deviceId)?.config,
-      config,
-    );
-    await Promise.all([
-      dispatch(persist(storage.configs.set(deviceId, cachedConfig))),
-      isDraftWritten && dispatch(discardDraft(deviceId)),
-    ]);
+    return dispatch(persist(storage.configs.set(deviceId, cachedConfig)));
   };

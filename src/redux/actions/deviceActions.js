@@ -18,6 +18,8 @@ export const addDevice = (serial, fields) =>
     name: serial,
     lastConnectedAt: null,
     photoUri: null,
+    // `{localUri}` until the PhotoStore has taken a new photo or its removal.
+    pendingPhoto: null,
     lat: null,
     lon: null,
     locationUpdatedAt: null,

@@ -41,19 +41,23 @@ export const setDeviceLocation =
     await dispatch(publishInstallation(deviceId));
   };
 
+export const describeMissingFix = (isDenied) =>
+  isDenied
+    ? {
+        title: 'Location is not allowed',
+        description: 'Allow Polelux to use your location in Settings.',
+      }
+    : {
+        title: 'No position found',
+        description:
+          'Check that Location is on, step into the open and try again.',
+      };
+
 /** Sets the device's location to the phone's. Resolves to true on success. */
 export const setLocationFromPhone = (deviceId) => async (dispatch) => {
   const {fix, isDenied} = await dispatch(requestFix());
   if (fix === null) {
-    dispatch(
-      showNotice({
-        tone: 'error',
-        title: isDenied ? 'Location is not allowed' : 'No position found',
-        description: isDenied
-          ? 'Allow Polelux to use your location in Settings.'
-          : 'Check that Location is on, step into the open and try again.',
-      }),
-    );
+    dispatch(showNotice({tone: 'error', ...describeMissingFix(isDenied)}));
     return false;
   }
   await dispatch(setDeviceLocation(deviceId, fix));
@@ -101,14 +105,18 @@ export const connectWithLocationCheck =
 
 export const dismissLocationOffer = () => locationOfferChanged(null);
 
-/** Stores the offered position and writes it, leaving other edits unwritten. */
-export const acceptLocationOffer = () => async (dispatch, getState) => {
-  const {deviceId, locationOffer} = selectConnection(getState());
-  dispatch(dismissLocationOffer());
-  await dispatch(setDeviceLocation(deviceId, locationOffer.fix));
+/** Writes the device's location, leaving its other edits unwritten. */
+export const writeLocation = (deviceId) => async (dispatch, getState) => {
   const config = selectControllerConfig(getState(), deviceId);
   const result = await dispatch(
     writeConfig({deviceId, config, source: 'location'}),
   );
   dispatch(reportWriteResult(result));
+};
+
+export const acceptLocationOffer = () => async (dispatch, getState) => {
+  const {deviceId, locationOffer} = selectConnection(getState());
+  dispatch(dismissLocationOffer());
+  await dispatch(setDeviceLocation(deviceId, locationOffer.fix));
+  await dispatch(writeLocation(deviceId));
 };

@@ -54,8 +54,13 @@ const storeVerifiedWrite =
     const device = selectDeviceById(getState(), deviceId);
     dispatch(clockSynced());
     dispatch(overrideChanged(null));
+    const isDraftWritten = isEqual(
+      selectDraft(getState(), deviceId)?.config,
+      config,
+    );
     return Promise.all([
       dispatch(cacheConfig(deviceId, {config, location})),
+      isDraftWritten && dispatch(discardDraft(deviceId)),
       dispatch(
         updateDevice(deviceId, {
           // The location may have been edited again during the write.
@@ -151,26 +156,27 @@ export const reportWriteResult =
     }
   };
 
-/** "Write to device": writes the edited config and reports the result. */
-export const writeEdits = (deviceId) => async (dispatch, getState) => {
+const writeEditedConfig = (deviceId) => async (dispatch, getState) => {
   const editedConfig = selectEditedConfig(getState(), deviceId);
   const device = selectDeviceById(getState(), deviceId);
+  const config = repairHiddenValues(editedConfig, device);
+  const result = await dispatch(
+    writeConfig({deviceId, config, source: 'edit'}),
+  );
+  const draft = selectDraft(getState(), deviceId);
+  if (draft !== null) {
+    // Whatever this write left on the controller is no conflict with the edits.
+    const isComplete = result.isSaved && draft.config === editedConfig;
+    await dispatch(isComplete ? discardDraft(deviceId) : rebaseDraft(deviceId));
+  }
+  return result;
+};
+
+/** "Write to device": writes the edited config and reports the result. */
+export const writeEdits = (deviceId) => async (dispatch, getState) => {
   const result = selectHasDraftConflict(getState(), deviceId)
     ? {isSaved: false, errorCode: 'draftConflict'}
-    : await dispatch(
-        writeConfig({
-          deviceId,
-          config: repairHiddenValues(editedConfig, device),
-          source: 'edit',
-        }),
-      );
-  const draft = selectDraft(getState(), deviceId);
-  if (result.isSaved && draft !== null) {
-    const isEditedDuringWrite = draft.config !== editedConfig;
-    await dispatch(
-      isEditedDuringWrite ? rebaseDraft(deviceId) : discardDraft(deviceId),
-    );
-  }
+    : await dispatch(writeEditedConfig(deviceId));
   dispatch(reportWriteResult(result));
   return result;
 };

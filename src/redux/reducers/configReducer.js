@@ -62,7 +62,8 @@ export const selectHasDraftConflict = (state, deviceId) => {
   return (
     draft !== null &&
     controllerConfig !== null &&
-    !isEqual(draft.baseConfig, controllerConfig)
+    !isEqual(draft.baseConfig, controllerConfig) &&
+    !isEqual(draft.config, controllerConfig)
   );
 };
 

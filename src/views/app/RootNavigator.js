@@ -3,6 +3,7 @@ import {createStackNavigator} from '@react-navigation/stack';
 
 import {useColors} from '../../assets/theme';
 import {accountScreens} from '../account/accountScreens';
+import {useForegroundRetries} from '../account/useForegroundRetries';
 import {batchScreens} from '../batch/batchScreens';
 import {useReducedMotion} from '../components/useReducedMotion';
 import {configScreens} from '../config/configScreens';
@@ -44,6 +45,7 @@ const Stack = createStackNavigator();
 const RootNavigator = () => {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
+  useForegroundRetries();
   const theme = {
     ...DefaultTheme,
     colors: {...DefaultTheme.colors, background: colors.background},

@@ -14,9 +14,9 @@ import Touchable from './Touchable';
 const MenuSheet = ({title, message, items, onClose}) => (
   <Sheet title={title} message={message} onClose={onClose}>
     <View>
-      {items.map(({icon, label, isDestructive, isDisabled, onPress}) => (
+      {items.map(({icon, label, isDestructive, isDisabled, onPress}, index) => (
         <Touchable
-          key={label}
+          key={index}
           aria-label={label}
           isDisabled={isDisabled}
           onPress={() => onPress()}

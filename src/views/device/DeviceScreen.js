@@ -4,6 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {loadCachedConfig} from '../../redux/actions/configActions';
 import {selectConnectionPhase} from '../../redux/reducers/connectionReducer';
 import {selectDeviceById} from '../../redux/reducers/deviceReducer';
+import {describeIdentity} from '../components/deviceText';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
 import ConfigTab from '../config/ConfigTab';
@@ -53,7 +54,7 @@ const DeviceScreen = ({navigation, route}) => {
     <Screen>
       <Header
         title={device.name}
-        subtitle={`${device.serial} · ${PHASE_LABELS[phase]}`}
+        subtitle={`${describeIdentity(device)} · ${PHASE_LABELS[phase]}`}
         actions={[
           {
             icon: 'dots-vertical',

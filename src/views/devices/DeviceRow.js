@@ -11,6 +11,7 @@ import IconButton from '../components/IconButton';
 import ListRow from '../components/ListRow';
 import Touchable from '../components/Touchable';
 import {getDeviceIcon} from '../components/deviceIcon';
+import {describeIdentity} from '../components/deviceText';
 import {formatRecentTime} from '../components/timeText';
 import {useOpenDevice} from '../device/useOpenDevice';
 
@@ -28,7 +29,7 @@ const DeviceRow = ({device, now, onOpenMenu}) => {
     selectHasUnwrittenEdits(state, device.id),
   );
   const subtitle = [
-    device.serial,
+    describeIdentity(device),
     device.lastConnectedAt && formatRecentTime(device.lastConnectedAt, now),
   ];
 

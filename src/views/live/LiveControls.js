@@ -3,16 +3,11 @@ import {useDispatch, useSelector} from 'react-redux';
 
 import {clampToRange, getCctRange} from '../../lighting/capabilities';
 import {LIMITS} from '../../lighting/configSchema';
-import {
-  clearOverride,
-  identifyLamp,
-  setOverride,
-} from '../../redux/actions/commandActions';
+import {identifyLamp, setOverride} from '../../redux/actions/commandActions';
 import {selectOverride} from '../../redux/reducers/connectionReducer';
 import {selectStatus} from '../../redux/reducers/statusReducer';
 import BrightnessField from '../components/BrightnessField';
 import Button from '../components/Button';
-import ButtonRow from '../components/ButtonRow';
 import Card from '../components/Card';
 import ChoiceGroup from '../components/ChoiceGroup';
 import ColourField from '../components/ColourField';
@@ -99,20 +94,12 @@ const LiveControls = ({device, hasColour}) => {
           onChange={setFadeS}
         />
       </Card>
-      <ButtonRow>
-        <Button
-          title="Identify"
-          icon="lightbulb-on-outline"
-          variant="secondary"
-          onPress={() => dispatch(identifyLamp())}
-        />
-        <Button
-          title="Back to automatic"
-          variant={override === null ? 'secondary' : 'primary'}
-          isDisabled={override === null}
-          onPress={() => dispatch(clearOverride())}
-        />
-      </ButtonRow>
+      <Button
+        title="Identify"
+        icon="lightbulb-on-outline"
+        variant="secondary"
+        onPress={() => dispatch(identifyLamp())}
+      />
     </>
   );
 };

@@ -4,7 +4,6 @@ import {useSelector} from 'react-redux';
 import {MAX_BAR_FONT_SCALE, spacing} from '../../assets/metrics';
 import {selectStatus} from '../../redux/reducers/statusReducer';
 import AppText from '../components/AppText';
-import Footer from '../components/Footer';
 import Icon from '../components/Icon';
 
 const LiveStatusBar = () => {
@@ -27,23 +26,21 @@ const LiveStatusBar = () => {
     {icon: 'chip', label: 'Firmware', text: `v${status.firmware}`},
   ];
   return (
-    <Footer>
-      <View style={styles.row}>
-        {items.map(({icon, label, text}) => (
-          <View
-            key={label}
-            accessible
-            aria-label={`${label} ${text}`}
-            style={styles.item}
-          >
-            <Icon name={icon} size={20} color="textSecondary" />
-            <AppText variant="value" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-              {text}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    </Footer>
+    <View style={styles.row}>
+      {items.map(({icon, label, text}) => (
+        <View
+          key={label}
+          accessible
+          aria-label={`${label} ${text}`}
+          style={styles.item}
+        >
+          <Icon name={icon} size={20} color="textSecondary" />
+          <AppText variant="value" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+    </View>
   );
 };
 

@@ -1,9 +1,15 @@
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {hasTunableWhite} from '../../lighting/capabilities';
+import {clearOverride} from '../../redux/actions/commandActions';
 import {selectControllerConfig} from '../../redux/reducers/configReducer';
-import {selectIsConnected} from '../../redux/reducers/connectionReducer';
+import {
+  selectIsConnected,
+  selectOverride,
+} from '../../redux/reducers/connectionReducer';
+import Button from '../components/Button';
 import Content from '../components/Content';
+import Footer from '../components/Footer';
 import LampIllustration from '../components/LampIllustration';
 import StateView from '../components/StateView';
 import DeviceAlerts from '../device/DeviceAlerts';
@@ -12,6 +18,8 @@ import LiveControls from './LiveControls';
 import LiveStatusBar from './LiveStatusBar';
 
 const LiveTab = ({device}) => {
+  const dispatch = useDispatch();
+  const isOverridden = useSelector((state) => selectOverride(state) !== null);
   const isConnected = useSelector((state) =>
     selectIsConnected(state, device.id),
   );
@@ -37,7 +45,16 @@ const LiveTab = ({device}) => {
         <LampCard hasColour={hasColour} />
         <LiveControls device={device} hasColour={hasColour} />
       </Content>
-      <LiveStatusBar />
+      <Footer>
+        {isOverridden && (
+          <Button
+            title="Back to automatic"
+            icon="autorenew"
+            onPress={() => dispatch(clearOverride())}
+          />
+        )}
+        <LiveStatusBar />
+      </Footer>
     </>
   );
 };

@@ -1,19 +1,15 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDispatch} from 'react-redux';
 
 import {spacing} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
 import {parseControllerCode} from '../../controller/controllerCode';
-import {openAppSettings} from '../../redux/actions/permissionActions';
 import {useServices} from '../ServicesContext';
 import Banner from '../components/Banner';
-import Button from '../components/Button';
-import Content from '../components/Content';
-import StateView from '../components/StateView';
 import {useIsInForeground} from '../components/useIsInForeground';
 import CameraBrackets from './CameraBrackets';
+import CameraProblem from './CameraProblem';
 import {useCameraPermission} from './useCameraPermission';
 
 // The camera reports a code on every frame. It counts as a new scan only after
@@ -25,9 +21,8 @@ const CODE_ABSENCE_MS = 2500;
  * calls `onScan({serial, key})` once for each controller code shown to it.
  * While `isPaused` the picture stays and no code is reported.
  */
-const CodeScanner = ({isTorchOn, isPaused = false, onScan}) => {
+const CodeScanner = ({isTorchOn, isPaused = false, isCompact, onScan}) => {
   const styles = useStyles();
-  const dispatch = useDispatch();
   const {QrCamera} = useServices();
   const permission = useCameraPermission();
   const isFocused = useIsFocused();
@@ -61,33 +56,9 @@ const CodeScanner = ({isTorchOn, isPaused = false, onScan}) => {
     }
   };
 
-  if (isCameraMissing || permission === 'unavailable') {
-    return (
-      <Content>
-        <StateView
-          icon="camera-off-outline"
-          title="The camera is not available"
-          message="Type the serial and key from the controller’s label instead."
-        />
-      </Content>
-    );
-  }
-  if (permission === 'denied' || permission === 'blocked') {
-    return (
-      <Content>
-        <StateView
-          icon="camera-off-outline"
-          tone="warning"
-          title="Camera access is off"
-          message="Polelux needs the camera to read the QR code on the controller’s label."
-        />
-        <Button
-          title="Open Settings"
-          icon="cog-outline"
-          onPress={() => dispatch(openAppSettings())}
-        />
-      </Content>
-    );
+  const isDenied = permission === 'denied' || permission === 'blocked';
+  if (isDenied || isCameraMissing || permission === 'unavailable') {
+    return <CameraProblem isDenied={isDenied} isCompact={isCompact} />;
   }
   return (
     <View style={styles.viewfinder}>
