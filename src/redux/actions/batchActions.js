@@ -1,0 +1,183 @@
+import {
+  getNumberingErrors,
+  getPoleNumberError,
+} from '../../lighting/poleNumbering';
+import {describePoleError} from '../poleErrorText';
+import {
+  batchLoadFailed,
+  batchStarted,
+  batchesLoaded,
+  runningBatchChanged,
+  runningBatchDiscarded,
+  selectBatchLoadPhase,
+  selectBatches,
+  selectPoleActivity,
+  selectPoleById,
+  selectRunningBatch,
+} from '../reducers/batchReducer';
+import {selectProfileById} from '../reducers/profileReducer';
+import {persist} from './storageActions';
+
+const BATCH_PAGE_SIZE = 10;
+
+/**
+ * A scanned key is unproven until its controller accepts it, so it is kept
+ * under its own name and never replaces a device's working key.
+ */
+export const getScannedKeyName = (serial) => `scanned.${serial}`;
+
+export const discardScannedKey =
+  (serial) =>
+  (dispatch, getState, {storage}) =>
+    dispatch(persist(storage.controllerKeys.remove(getScannedKeyName(serial))));
+
+export const updateRunningBatch =
+  (changes) =>
+  (dispatch, getState, {storage}) => {
+    const batch = {...selectRunningBatch(getState()), ...changes};
+    dispatch(runningBatchChanged(batch));
+    return dispatch(persist(storage.batches.set(batch.id, batch)));
+  };
+
+export const updatePole = (poleId, changes) => (dispatch, getState) =>
+  dispatch(
+    updateRunningBatch({
+      poles: selectRunningBatch(getState()).poles.map((pole) =>
+        pole.id === poleId ? {...pole, ...changes} : pole,
+      ),
+    }),
+  );
+
+/** Marks the pole as saved if `errorCode` is null, and as failed otherwise. */
+export const setPoleResult = (poleId, errorCode) =>
+  updatePole(poleId, {
+    result: errorCode === null ? 'saved' : 'failed',
+    errorCode,
+    message: errorCode && describePoleError(errorCode).title,
+  });
+
+/** Loads the newest batches once. A pole that a restart interrupted has failed. */
+export const loadBatches =
+  () =>
+  async (dispatch, getState, {storage}) => {
+    const isLoaded = () => selectBatchLoadPhase(getState()) === 'ready';
+    if (isLoaded()) {
+      return;
+    }
+    const page = await storage.batches
+      .getNewest(BATCH_PAGE_SIZE)
+      .catch(() => null);
+    if (isLoaded()) {
+      return;
+    }
+    dispatch(page === null ? batchLoadFailed() : batchesLoaded(page));
+    const interruptedPole = selectRunningBatch(getState())?.poles.find(
+      ({result}) => result === 'pending',
+    );
+    if (interruptedPole !== undefined) {
+      await dispatch(setPoleResult(interruptedPole.id, 'interrupted'));
+    }
+  };
+
+export const loadOlderBatches =
+  () =>
+  async (dispatch, getState, {storage}) => {
+    const batches = selectBatches(getState());
+    const page = await storage.batches
+      .getNewest(batches.length + BATCH_PAGE_SIZE)
+      .catch(() => null);
+    // A batch that started during the read is missing from `page`.
+    if (selectBatches(getState()) === batches) {
+      dispatch(page === null ? batchLoadFailed() : batchesLoaded(page));
+    }
+  };
+
+/**
+ * Starts a batch with a copy of the profile's config, after `loadBatches`.
+ * `numbering` is `{streetName, firstPoleNumber, poleStep}`. Does nothing if it
+ * is invalid, if the profile is not available or if a batch is running.
+ */
+export const startBatch =
+  ({profileId, includeWiring, numbering}) =>
+  async (dispatch, getState, {storage, clock}) => {
+    const profile = selectProfileById(getState(), profileId);
+    if (
+      profile === null ||
+      selectRunningBatch(getState()) !== null ||
+      Object.values(getNumberingErrors(numbering)).some(Boolean)
+    ) {
+      return;
+    }
+    const streetName = numbering.streetName.trim() || null;
+    const newestId = Number(selectBatches(getState())[0]?.id ?? 0);
+    const batch = {
+      id: String(Math.max(clock.now(), newestId + 1)),
+      profileId,
+      profileName: profile.name,
+      config: profile.config,
+      includeWiring,
+      streetName,
+      nextPoleNumber: streetName && numbering.firstPoleNumber,
+      poleStep: streetName && numbering.poleStep,
+      startedAt: clock.now(),
+      finishedAt: null,
+      poles: [],
+    };
+    dispatch(batchStarted(batch));
+    await dispatch(persist(storage.batches.set(batch.id, batch)));
+  };
+
+/** Returns the user-facing reason for a refusal, or null. */
+export const setNextPoleNumber = (poleNumber) => (dispatch, getState) => {
+  const {poles} = selectRunningBatch(getState());
+  const error = getPoleNumberError(poleNumber, poles);
+  if (error === null) {
+    dispatch(updateRunningBatch({nextPoleNumber: poleNumber}));
+  }
+  return error;
+};
+
+export const skipPole = (poleId, note) =>
+  updatePole(poleId, {result: 'skipped', note});
+
+/** Undoes a mistaken scan. The newest pole's number becomes the next again. */
+export const removePole = (poleId) => async (dispatch, getState) => {
+  const {poles, nextPoleNumber} = selectRunningBatch(getState());
+  const pole = selectPoleById(getState(), poleId);
+  await dispatch(
+    updateRunningBatch({
+      poles: poles.filter(({id}) => id !== poleId),
+      nextPoleNumber: pole === poles.at(-1) ? pole.poleNumber : nextPoleNumber,
+    }),
+  );
+  await dispatch(discardScannedKey(pole.serial));
+};
+
+/** Ends the running batch, unless a pole is in progress. An empty one is deleted. */
+export const finishBatch =
+  () =>
+  async (dispatch, getState, {storage, clock}) => {
+    const batch = selectRunningBatch(getState());
+    if (batch === null || selectPoleActivity(getState()) !== null) {
+      return;
+    }
+    if (batch.poles.length === 0) {
+      dispatch(runningBatchDiscarded());
+      await dispatch(persist(storage.batches.remove(batch.id)));
+      return;
+    }
+    await Promise.all([
+      dispatch(updateRunningBatch({finishedAt: clock.now()})),
+      ...batch.poles
+        .filter(({result}) => result !== 'saved')
+        .map(({serial}) => dispatch(discardScannedKey(serial))),
+    ]);
+  };
+
+/** Keeps the screen on. Returns the function that ends this. */
+export const keepScreenAwake =
+  () =>
+  (dispatch, getState, {keepAwake}) => {
+    keepAwake.activate('batch');
+    return () => keepAwake.deactivate('batch');
+  };

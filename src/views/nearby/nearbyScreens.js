@@ -1,0 +1,3 @@
+import NearbyScreen from './NearbyScreen';
+
+export const nearbyScreens = {Nearby: NearbyScreen};
