@@ -1,6 +1,6 @@
 import {getPacketSize} from '../src/controller/bleConstants';
 import {createFrameReassembler} from '../src/controller/frameReassembler';
-import {COMMANDS, RESULT_CODES} from '../src/controller/smpCommands';
+import {COMMANDS} from '../src/controller/smpCommands';
 import {
   decodeHeader,
   encodeFrame,
@@ -8,7 +8,14 @@ import {
   splitFrame,
 } from '../src/controller/smpFrame';
 import {encodeReply} from '../src/simulator/commandDispatch';
-import {applyReplyFault, isFrame, REPLY_DELAYS_MS} from './linkFaults';
+import {
+  applyReplyFault,
+  getRefusal,
+  isDisconnectDue,
+  isFrame,
+  isWriteOf,
+  REPLY_DELAYS_MS,
+} from './linkFaults';
 
 /** One FakeBleManager connection: fragments to the MTU and injects link faults. */
 export class FakeBleLink {
@@ -22,7 +29,7 @@ export class FakeBleLink {
   #replyCount = 0;
   #isConfigWritten = false;
 
-  /** `options` is `{transport, mtu, getFault, onRequest, onNotify, onDrop}`. */
+  /** `options` is `{transport, mtu, getFault, onRequest, onNotify, onDrop, onCrash}`. */
   constructor(options) {
     this.#options = options;
     this.mtu = options.mtu;
@@ -50,19 +57,20 @@ export class FakeBleLink {
   }
 
   #forwardRequest(request) {
-    const {transport, getFault, onRequest, onDrop} = this.#options;
-    const isWriteOf = (command) => isFrame(request, OPERATIONS.write, command);
+    const {transport, getFault, onRequest, onDrop, onCrash} = this.#options;
+    const fault = getFault();
+    const refusal = getRefusal(fault, request);
     onRequest(request);
-    if (getFault() === 'disconnectOnWrite' && isWriteOf(COMMANDS.config)) {
+    if (isDisconnectDue(fault, request)) {
       onDrop();
-    } else if (
-      getFault() === 'failStartTimers' &&
-      isWriteOf(COMMANDS.startTimers)
-    ) {
-      this.#forwardReply(encodeReply(request, {rc: RESULT_CODES.badState}));
+    } else if (refusal !== null) {
+      this.#forwardReply(encodeReply(request, refusal));
     } else {
-      this.#isConfigWritten ||= isWriteOf(COMMANDS.config);
+      this.#isConfigWritten ||= isWriteOf(request, COMMANDS.config);
       transport.write(encodeFrame(request)).catch(onDrop);
+      if (fault === 'imageDoesNotBoot' && isWriteOf(request, COMMANDS.reset)) {
+        onCrash();
+      }
     }
   }
 

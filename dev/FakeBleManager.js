@@ -264,6 +264,8 @@ export class FakeBleManager {
           listener(null, {value: fromByteArray(packet)}),
         ),
       onDrop: () => peripheral.link === link && this.#dropLink(peripheral),
+      // The watchdog resets firmware that crashes, and MCUboot reverts it.
+      onCrash: () => peripheral.controller.controls.cyclePower(),
     });
     return link;
   }

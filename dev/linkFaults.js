@@ -1,4 +1,5 @@
-import {COMMANDS} from '../src/controller/smpCommands';
+import {IMAGE_RESULT_CODES} from '../src/controller/firmware/imageCommands';
+import {COMMANDS, GROUPS, RESULT_CODES} from '../src/controller/smpCommands';
 import {decodeFrame, OPERATIONS} from '../src/controller/smpFrame';
 import {encodeReply} from '../src/simulator/commandDispatch';
 
@@ -16,6 +17,10 @@ export const FAULTS = {
   disconnectOnWrite: 'The link drops during a config write',
   disconnectAfterWrite: 'The link drops before the read-back',
   failStartTimers: 'The start-timers command is refused',
+  flashError: 'Firmware: a flash write fails',
+  disconnectOnUpload: 'Firmware: the link drops during the upload',
+  disconnectOnReset: 'Firmware: the link drops before each reset',
+  imageDoesNotBoot: 'Firmware: the new image does not boot',
 };
 
 export const REPLY_DELAYS_MS = {delayReplies: 1000, lateReplies: 6000};
@@ -24,6 +29,32 @@ export const isFrame = (frame, operation, {group, command}) =>
   frame.operation === operation &&
   frame.group === group &&
   frame.command === command;
+
+const UPLOAD_FAULT_OFFSET = 8000;
+
+export const isWriteOf = (request, command) =>
+  isFrame(request, OPERATIONS.write, command);
+
+const isFaultyChunk = (request) =>
+  isWriteOf(request, COMMANDS.imageUpload) &&
+  request.payload.off >= UPLOAD_FAULT_OFFSET;
+
+/** True if the link drops in place of delivering `request`. */
+export const isDisconnectDue = (fault, request) =>
+  (fault === 'disconnectOnWrite' && isWriteOf(request, COMMANDS.config)) ||
+  (fault === 'disconnectOnReset' && isWriteOf(request, COMMANDS.reset)) ||
+  (fault === 'disconnectOnUpload' && isFaultyChunk(request));
+
+/** Returns the error payload that answers `request` under `fault`, or null. */
+export const getRefusal = (fault, request) => {
+  if (fault === 'failStartTimers' && isWriteOf(request, COMMANDS.startTimers)) {
+    return {rc: RESULT_CODES.badState};
+  }
+  if (fault === 'flashError' && isFaultyChunk(request)) {
+    return {err: {group: GROUPS.image, rc: IMAGE_RESULT_CODES.writeFailed}};
+  }
+  return null;
+};
 
 const corruptConfigReply = (bytes) => {
   const frame = decodeFrame(bytes);

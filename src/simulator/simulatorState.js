@@ -5,12 +5,14 @@ import {configShapeSchema} from '../lighting/configSchema';
 import {infoSchema} from '../lighting/infoSchema';
 import {locationSchema} from '../lighting/location';
 import {createSite} from '../lighting/site';
+import {FACTORY_IMAGE_SLOTS, imageSlotsSchema} from './imageSlots';
 
 const INITIAL_TEMP_C = 24;
 
 /** All that a simulated controller keeps across an app restart, as JSON. */
 export const simulatorStateSchema = z.object({
   firmware: infoSchema.shape.firmware,
+  imageSlots: imageSlotsSchema,
   config: configShapeSchema,
   areSunTimersActive: z.boolean(),
   location: z.nullable(locationSchema),
@@ -25,6 +27,7 @@ export const simulatorStateSchema = z.object({
 
 export const createInitialState = ({info, config, clock}) => ({
   firmware: info.firmware,
+  imageSlots: FACTORY_IMAGE_SLOTS,
   config,
   areSunTimersActive: true,
   location: null,
