@@ -9,7 +9,7 @@ import {publishInstallation} from './installationActions';
 // applied it, so a failed call can be repeated after a restart.
 
 export const selectHasPendingPhotos = createSelector(selectDevices, (devices) =>
-  devices.some(({pendingPhoto}) => pendingPhoto !== null),
+  devices.some(({pendingPhoto}) => pendingPhoto),
 );
 
 // Overlapping calls could leave the older of two photos in the store.
@@ -58,7 +58,7 @@ const changePhoto = (deviceId, localUri) => async (dispatch) => {
 export const retryPendingPhotos = () => (dispatch, getState) =>
   Promise.all(
     selectDevices(getState())
-      .filter(({pendingPhoto}) => pendingPhoto !== null)
+      .filter(({pendingPhoto}) => pendingPhoto)
       .map(({id}) => enqueueOperation(() => dispatch(applyPendingPhoto(id)))),
   );
 

@@ -1,14 +1,22 @@
-import {useDispatch} from 'react-redux';
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {removeDevice} from '../../redux/actions/deviceListActions';
+import {selectInstallation} from '../../redux/reducers/installationReducer';
 import ConfirmSheet from '../components/ConfirmSheet';
+import SwitchField from '../components/SwitchField';
 
 const RemoveDeviceSheet = ({device, onClose}) => {
   const dispatch = useDispatch();
+  const isRecordOwner = useSelector(
+    (state) => selectInstallation(state, device.id)?.isOwn === true,
+  );
+  const [shouldDeleteSharedRecord, setShouldDeleteSharedRecord] =
+    useState(false);
 
   const handleConfirm = () => {
     onClose();
-    dispatch(removeDevice(device.id));
+    dispatch(removeDevice(device.id, {shouldDeleteSharedRecord}));
   };
 
   return (
@@ -23,7 +31,16 @@ const RemoveDeviceSheet = ({device, onClose}) => {
       isDestructive
       onConfirm={handleConfirm}
       onCancel={onClose}
-    />
+    >
+      {isRecordOwner && (
+        <SwitchField
+          label="Also delete the shared record"
+          hint="Colleagues then no longer get its name and location."
+          value={shouldDeleteSharedRecord}
+          onChange={setShouldDeleteSharedRecord}
+        />
+      )}
+    </ConfirmSheet>
   );
 };
 
