@@ -14,6 +14,7 @@ import {createFakeServices} from './createFakeServices';
 import PreviewPage from './preview/PreviewPage';
 import {downloadSharedFile} from './preview/downloadSharedFile';
 import {storeSampleDevices} from './sampleDevices';
+import {storeSampleHistory} from './sampleHistory';
 
 const camera = createFakeCamera();
 const services = createFakeServices({
@@ -31,6 +32,7 @@ const services = createFakeServices({
 // Browser tests and screenshot scenes control the fakes through these.
 window.services = services;
 window.storeSampleDevices = (count) => storeSampleDevices(services, count);
+window.storeSampleHistory = (count) => storeSampleHistory(services, count);
 
 const Root = () => (
   <PreviewPage services={services}>

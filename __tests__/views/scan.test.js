@@ -79,3 +79,16 @@ test('an incomplete key is an error at its field', async () => {
 
   expect(screen.getByText(/^A key has 16 letters or digits/)).toBeOnTheScreen();
 });
+
+test('a typed key that the controller refuses is kept for correction', async () => {
+  await renderApp();
+  await press('Scan QR');
+  await press('Type the code instead');
+  await enterText('Serial', 'PX-2641-00187');
+  await enterText('Key', '7K3M9QXD2HFT8WNA');
+  await press('Connect');
+
+  await press('Back to the code');
+
+  expect(screen.getByLabelText('Key')).toHaveDisplayValue('7K3M9QXD2HFT8WNA');
+});

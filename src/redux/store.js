@@ -17,6 +17,7 @@ import startupReducer from './reducers/startupReducer';
 import statusReducer from './reducers/statusReducer';
 import storageAlertReducer from './reducers/storageAlertReducer';
 import syncReducer from './reducers/syncReducer';
+import writeFailureReducer from './reducers/writeFailureReducer';
 
 const reducer = {
   startup: startupReducer,
@@ -25,6 +26,7 @@ const reducer = {
   devices: deviceReducer,
   configs: configReducer,
   connection: connectionReducer,
+  writeFailures: writeFailureReducer,
   status: statusReducer,
   session: sessionReducer,
   profiles: profileReducer,

@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 
 import {configShapeSchema} from '../lighting/configSchema';
+import {storedConfigSchema} from './storedConfigSchema';
 
 const cachedConfigSchema = z.object({
-  config: configShapeSchema,
+  config: storedConfigSchema,
   location: z.nullable(z.object({lat: z.number(), lon: z.number()})),
   readAt: z.number(),
 });

@@ -53,15 +53,22 @@ export const describeMissingFix = (isDenied) =>
           'Check that Location is on, step into the open and try again.',
       };
 
-/** Sets the device's location to the phone's. Resolves to true on success. */
-export const setLocationFromPhone = (deviceId) => async (dispatch) => {
+/** Resolves to a fix, or to null after a notice that says why there is none. */
+export const requestFixOrExplain = () => async (dispatch) => {
   const {fix, isDenied} = await dispatch(requestFix());
   if (fix === null) {
     dispatch(showNotice({tone: 'error', ...describeMissingFix(isDenied)}));
-    return false;
   }
-  await dispatch(setDeviceLocation(deviceId, fix));
-  return true;
+  return fix;
+};
+
+/** Sets the device's location to the phone's. Resolves to true on success. */
+export const setLocationFromPhone = (deviceId) => async (dispatch) => {
+  const fix = await dispatch(requestFixOrExplain());
+  if (fix !== null) {
+    await dispatch(setDeviceLocation(deviceId, fix));
+  }
+  return fix !== null;
 };
 
 const offerLocation =

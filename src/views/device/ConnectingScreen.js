@@ -18,6 +18,7 @@ import LampIllustration from '../components/LampIllustration';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
 import StepList from '../components/StepList';
+import {showDevice} from './useOpenDevice';
 import {useRecoveryAction} from './useRecoveryAction';
 
 const STEPS = [
@@ -44,7 +45,12 @@ const ConnectingScreen = ({navigation, route}) => {
   const device = useSelector((state) => selectDeviceById(state, deviceId));
   const phase = useSelector((state) => selectConnectionPhase(state, deviceId));
   const {step, errorCode} = useSelector(selectConnection);
-  const recoveryAction = useRecoveryAction(errorCode);
+  const generalRecoveryAction = useRecoveryAction(errorCode);
+  // The previous screen still holds the key as it was typed.
+  const recoveryAction =
+    errorCode === 'wrongKey' && labelKey
+      ? {title: 'Back to the code', onPress: navigation.goBack}
+      : generalRecoveryAction;
 
   const connect = useCallback(() => {
     dispatch(connectWithLocationCheck({serial, key: labelKey}));
@@ -59,7 +65,7 @@ const ConnectingScreen = ({navigation, route}) => {
 
   useEffect(() => {
     if (phase === 'connected') {
-      navigation.replace('Device', {deviceId});
+      showDevice(navigation, {deviceId});
     }
   }, [phase, navigation, deviceId]);
 
@@ -108,9 +114,7 @@ const ConnectingScreen = ({navigation, route}) => {
           <Button
             title="Show last-read settings"
             variant="secondary"
-            onPress={() =>
-              navigation.replace('Device', {deviceId, tab: 'Config'})
-            }
+            onPress={() => showDevice(navigation, {deviceId, tab: 'Config'})}
           />
         ) : null}
       </Content>

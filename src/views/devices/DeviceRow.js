@@ -1,4 +1,4 @@
-import {memo} from 'react';
+import {memo, useRef} from 'react';
 import Swipeable from 'react-native-gesture-handler/Swipeable';
 import {useSelector} from 'react-redux';
 
@@ -25,6 +25,8 @@ const getBadge = (device, hasUnwrittenEdits) => {
 const DeviceRow = ({device, now, onOpenMenu}) => {
   const styles = useStyles();
   const openDevice = useOpenDevice();
+  // A touch that opens or closes the swipe action must not also connect.
+  const isSwipedRef = useRef(false);
   const hasUnwrittenEdits = useSelector((state) =>
     selectHasUnwrittenEdits(state, device.id),
   );
@@ -51,7 +53,16 @@ const DeviceRow = ({device, now, onOpenMenu}) => {
   );
 
   return (
-    <Swipeable renderRightActions={renderRemoveAction} overshootRight={false}>
+    <Swipeable
+      renderRightActions={renderRemoveAction}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => {
+        isSwipedRef.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwipedRef.current = false;
+      }}
+    >
       <ListRow
         icon={getDeviceIcon(device)}
         title={device.name}
@@ -65,7 +76,9 @@ const DeviceRow = ({device, now, onOpenMenu}) => {
             onPress={() => onOpenMenu({deviceId: device.id})}
           />
         }
-        onPress={() => openDevice({serial: device.serial})}
+        onPress={() =>
+          !isSwipedRef.current && openDevice({serial: device.serial})
+        }
       />
     </Swipeable>
   );

@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {View, useWindowDimensions} from 'react-native';
 import {useSelector} from 'react-redux';
 
 import {MAX_BAR_FONT_SCALE, radius, spacing} from '../../assets/metrics';
@@ -24,12 +24,14 @@ const FLAG_CHIPS = [
   {flag: 'isInsectDimActive', icon: 'butterfly-outline', label: 'Insect mode'},
 ];
 
-const CARD_HEIGHT = 184;
+// On a short phone the card leaves room for the brightness slider below it.
+const getCardHeight = (windowHeight) => (windowHeight < 700 ? 140 : 184);
 
 /** What the connected controller reports: its state, output and colour. */
 const LampCard = ({hasColour}) => {
   const styles = useStyles();
   const status = useSelector(selectStatus);
+  const cardHeight = getCardHeight(useWindowDimensions().height);
   if (status === null) {
     return null;
   }
@@ -41,12 +43,12 @@ const LampCard = ({hasColour}) => {
     ...FLAG_CHIPS.filter(({flag}) => status[flag]),
   ];
   return (
-    <NightSky style={styles.card}>
+    <NightSky style={[styles.card, {minHeight: cardHeight}]}>
       <View style={styles.lamp}>
         <LampDrawing
           outputPct={outputPct}
           cctK={cctK}
-          size={CARD_HEIGHT - 16}
+          size={cardHeight - spacing.lg}
         />
       </View>
       <View
@@ -67,7 +69,7 @@ const LampCard = ({hasColour}) => {
           </View>
         ))}
       </View>
-      <View accessible style={styles.reading}>
+      <View accessible>
         <AppText
           variant="display"
           color="onHeader"
@@ -90,7 +92,6 @@ const LampCard = ({hasColour}) => {
 
 const useStyles = createStyleHook((colors) => ({
   card: {
-    minHeight: CARD_HEIGHT,
     justifyContent: 'space-between',
     padding: spacing.lg,
     borderRadius: radius.card,
@@ -111,7 +112,6 @@ const useStyles = createStyleHook((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.nightChip,
   },
-  reading: {paddingBottom: spacing.sm},
   unit: {fontWeight: '300'},
 }));
 

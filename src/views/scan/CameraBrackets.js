@@ -1,3 +1,4 @@
+import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
 import {useColors} from '../../assets/theme';
@@ -8,16 +9,20 @@ const CORNERS_PATH =
 const CameraBrackets = () => {
   const colors = useColors();
   return (
-    <Svg width="62%" height="62%" viewBox="0 0 100 100" aria-hidden>
-      <Path
-        d={CORNERS_PATH}
-        stroke={colors.onHeader}
-        strokeWidth={2.4}
-        strokeLinecap="round"
-        fill="none"
-      />
-    </Svg>
+    <View aria-hidden style={styles.frame}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100">
+        <Path
+          d={CORNERS_PATH}
+          stroke={colors.onHeader}
+          strokeWidth={2.4}
+          strokeLinecap="round"
+          fill="none"
+        />
+      </Svg>
+    </View>
   );
 };
+
+const styles = StyleSheet.create({frame: {width: '62%', height: '62%'}});
 
 export default CameraBrackets;

@@ -61,7 +61,7 @@ const CodeForm = ({initialSerial = '', onSubmit}) => {
             error={
               areErrorsShown &&
               key === null &&
-              'A key has 16 letters or digits, and no U'
+              'A key has 16 letters or digits and never contains a U'
             }
             autoFocus={initialSerial !== ''}
             returnKeyType="go"
