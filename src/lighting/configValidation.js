@@ -97,3 +97,14 @@ export const validateConfig = (config, {info, location}) =>
     (error, index, errors) =>
       errors.findIndex(({path}) => path === error.path) === index,
   );
+
+/**
+ * Validates `timer` as a timer of `config`. Returns the messages by field name;
+ * a missing location is reported at `mode`.
+ */
+export const validateTimer = (timer, {config, info, location}) =>
+  Object.fromEntries(
+    validateConfig({...config, timers: [timer]}, {info, location})
+      .filter(({section}) => section === 'timers')
+      .map(({path, message}) => [path.split('.')[2], message]),
+  );

@@ -19,7 +19,7 @@ export const INSECT_DIM_MODE_LABELS = {
   permanent: 'Permanent',
 };
 
-const STAGE_LABELS = ['Off', 'One step', 'Two steps'];
+export const STAGE_LABELS = ['Off', 'One step', 'Two steps'];
 
 const createRow = (label, value, isInUse = true) => ({label, value, isInUse});
 
