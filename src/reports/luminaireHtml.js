@@ -57,6 +57,10 @@ const renderIdentity = (luminaire, photoUri) => {
     ${photoUri ? html`<img src="${photoUri}" alt="Installation photo" />` : null}`;
 };
 
+// Keeps a number and its unit on one line.
+const bindUnits = (text) =>
+  text.replace(/(\d) (?=%|K|°C|s\b|min\b)/g, '$1\u00A0');
+
 const renderSettings = ({config, profileName}) => {
   if (config === null) {
     return html`<p class="secondary">No confirmed settings are on record.</p>`;
@@ -65,7 +69,7 @@ const renderSettings = ({config, profileName}) => {
     ['Profile', profileName],
     ...describeSettings(config).map(({title, lines}) => [
       title,
-      lines.map((line) => html`<p>${line}</p>`),
+      lines.map((line) => html`<p>${bindUnits(line)}</p>`),
     ]),
   ]);
   return html`<table class="settings">

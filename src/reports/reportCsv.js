@@ -1,5 +1,4 @@
-import moment from 'moment';
-
+import {MINUTE_MS} from '../lighting/calendar';
 import {SECTIONS} from '../lighting/configText';
 import {KIND_LABELS} from '../lighting/infoSchema';
 import {formatCsv} from './csv';
@@ -12,6 +11,13 @@ const NUMBER_LIKE_PATTERN = /^\s*\d[\d\s.,:/%E+-]*$/i;
 const keepAsText = (text) =>
   NUMBER_LIKE_PATTERN.test(text) ? `'${text}` : text;
 
+// 'YYYY-MM-DD HH:mm', which Excel reads in any locale. Faster than moment.
+const formatLocalTime = (time) =>
+  new Date(time - new Date(time).getTimezoneOffset() * MINUTE_MS)
+    .toISOString()
+    .slice(0, 16)
+    .replace('T', ' ');
+
 const COLUMNS = {
   Name: ({name}) => keepAsText(name),
   Serial: ({serial}) => keepAsText(serial),
@@ -23,7 +29,7 @@ const COLUMNS = {
   'Power (W)': ({powerW}) => powerW,
   // Without the "v", Excel shows 1.80 as 1.8 or as January 1980.
   Firmware: ({firmware}) => firmware && `v${firmware}`,
-  Time: ({time}) => time && moment(time).format('YYYY-MM-DD HH:mm'),
+  Time: ({time}) => time && formatLocalTime(time),
   User: ({userEmail}) => userEmail,
   Profile: ({profileName}) => keepAsText(profileName),
 };

@@ -155,7 +155,7 @@ export const formatReportHtml = ({
         })}
         ${[renderSummary(luminaires), renderOpenItems(luminaires), SIGNATURES]}
         ${renderRegister(luminaires)}
-        <h2 class="new-page">Records</h2>
+        <h2>Records</h2>
         ${luminaires.map((luminaire, index) =>
           renderLuminaire(
             luminaire,

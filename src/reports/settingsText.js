@@ -28,18 +28,17 @@ export const describeSettings = (config) =>
 
 /**
  * Returns a function from a config or null to one text per section. It
- * describes each distinct config once, since a street shares a few.
+ * describes each config object once, since a street shares a few.
  */
 export const createSettingsFormatter = () => {
-  const textsByJson = new Map([['null', SECTIONS.map(() => null)]]);
+  const textsByConfig = new Map([[null, SECTIONS.map(() => null)]]);
   return (config) => {
-    const json = JSON.stringify(config);
-    if (!textsByJson.has(json)) {
-      textsByJson.set(
-        json,
+    if (!textsByConfig.has(config)) {
+      textsByConfig.set(
+        config,
         describeSettings(config).map(({lines}) => lines.join(' | ')),
       );
     }
-    return textsByJson.get(json);
+    return textsByConfig.get(config);
   };
 };

@@ -2,6 +2,7 @@ import {sha256} from '@noble/hashes/sha2.js';
 import {bytesToHex, utf8ToBytes} from '@noble/hashes/utils.js';
 
 import {configShapeSchema} from '../lighting/configSchema';
+import {storedConfigSchema} from './storedConfigSchema';
 
 // 80 bits: the chance of a collision among 200,000 configs is below 1e-13.
 const ID_BYTE_COUNT = 10;
@@ -16,7 +17,7 @@ const computeConfigId = (config) => {
 export const createHistoryConfigs = (recordStore) => {
   const configs = recordStore.createCollection(
     'historyConfig',
-    configShapeSchema,
+    storedConfigSchema,
   );
   return {
     getMany: configs.getMany,

@@ -13,7 +13,7 @@ const commonFields = {
   firmware: z.string(),
 };
 
-export const writeEntrySchema = z.object({
+const writeEntrySchema = z.object({
   ...commonFields,
   type: z.literal('write'),
   source: z.string(),

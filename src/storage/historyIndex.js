@@ -1,24 +1,41 @@
 import * as z from 'zod/mini';
 
 import {DAY_MS} from '../lighting/calendar';
-import {listEntryDeviceIds, writeEntrySchema} from './historyEntrySchema';
+import {listEntryDeviceIds} from './historyEntrySchema';
 import {getPageIndex} from './historyPages';
 
 const ROOT_ID = 'root';
 
-const pageIndexesSchema = z.array(z.number());
 const rootSchema = z.object({
   // Distinguishes a quarantined bucket from one that was never written.
   bucketIds: z.array(z.string()),
-  pageIndexesByUtcDay: z.record(z.string(), pageIndexesSchema),
+  pageIndexesByUtcDay: z.record(z.string(), z.array(z.number())),
 });
-const bucketSchema = z.record(
-  z.string(),
-  z.object({
-    pageIndexes: pageIndexesSchema,
-    lastWrite: z.nullable(writeEntrySchema),
-  }),
+
+const isOptionalText = (value) => value === null || typeof value === 'string';
+
+const isDeviceRecord = ({pageIndexes, lastWrite}) =>
+  pageIndexes.every(Number.isInteger) &&
+  (lastWrite === null ||
+    (typeof lastWrite.time === 'number' &&
+      typeof lastWrite.afterId === 'string' &&
+      isOptionalText(lastWrite.errorCode)));
+
+// `{[deviceId]: {pageIndexes, lastWrite}}`. An export of all devices reads every
+// bucket, and nested zod schemas would take a fifth of its time.
+const bucketSchema = z.custom((bucket) =>
+  Object.values(bucket).every(isDeviceRecord),
 );
+
+const pickWriteOutcome = (entry) => ({
+  time: entry.time,
+  userEmail: entry.userEmail,
+  afterId: entry.afterId,
+  errorCode: entry.errorCode,
+  startTimers: entry.startTimers,
+  profileName: entry.profileName,
+  replacedSerial: entry.replacedSerial,
+});
 
 // Device ids are hashes, so two hex digits spread them evenly over 256 keys.
 const getBucketId = (deviceId) => deviceId.slice(0, 2);
@@ -47,7 +64,7 @@ const insertEntry = ({root, bucketsById}, entry) => {
     const deviceRecord = bucketsById[bucketId][deviceId];
     addOnce(deviceRecord.pageIndexes, pageIndex);
     if (entry.type === 'write') {
-      deviceRecord.lastWrite = entry;
+      deviceRecord.lastWrite = pickWriteOutcome(entry);
     }
   }
 };
@@ -128,7 +145,7 @@ export const createHistoryIndex = (recordStore, pages) => {
       return [...new Set(pageIndexes)].sort((a, b) => a - b);
     },
 
-    /** Resolves to one entry or null for each of `deviceIds`, in that order. */
+    /** Resolves to one write's outcome or null for each of `deviceIds`, in that order. */
     getLastWrites: async (deviceIds) => {
       const index = await load(deviceIds);
       return deviceIds.map(

@@ -6,15 +6,21 @@ const MAX_CACHE_SIZE = 1000;
 
 const configsByJson = new Map();
 
+const parseAndCacheConfig = (value, json) => {
+  if (configsByJson.size >= MAX_CACHE_SIZE) {
+    configsByJson.clear();
+  }
+  const parsedConfig = configShapeSchema.parse(value);
+  // Parsing orders the keys, so this finds an equal config in another key order.
+  const orderedJson = JSON.stringify(parsedConfig);
+  const config = configsByJson.get(orderedJson) ?? parsedConfig;
+  configsByJson.set(orderedJson, config).set(json, config);
+  return config;
+};
+
 const parseConfig = (value) => {
   const json = JSON.stringify(value);
-  if (!configsByJson.has(json)) {
-    if (configsByJson.size === MAX_CACHE_SIZE) {
-      configsByJson.clear();
-    }
-    configsByJson.set(json, configShapeSchema.parse(value));
-  }
-  return configsByJson.get(json);
+  return configsByJson.get(json) ?? parseAndCacheConfig(value, json);
 };
 
 /**

@@ -1,5 +1,5 @@
 // Builds the luminaires of src/reports/luminaire.js from the phone's records.
-// `device` is null if it was removed, and `write` is a history entry or null.
+// `device` is null if it was removed; `write` is a recorded write, or null.
 import isEqual from 'fast-deep-equal';
 
 import {describeError} from '../errorText';
@@ -66,7 +66,7 @@ const describeOtherEntry = (entry) => {
   }
   return entry.errorMessage === null
     ? `Firmware updated from ${entry.fromVersion} to ${entry.toVersion}`
-    : `Firmware update to ${entry.toVersion} failed`;
+    : `An attempt to update the firmware to ${entry.toVersion} did not complete`;
 };
 
 /** One day's work on a device. `entries` are its entries, oldest first. */

@@ -43,8 +43,8 @@ const describeFirmwareResult = ({errorMessage, toVersion}) =>
       }
     : {
         tone: 'error',
-        label: 'Failed',
-        title: 'Update failed',
+        label: 'Not completed',
+        title: 'Update not completed',
         message: errorMessage,
       };
 
