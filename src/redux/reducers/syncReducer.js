@@ -68,23 +68,40 @@ export const selectLastFullSyncAt = (state) => state.sync.lastFullSyncAt;
 /** The `collection/id` of each server document skipped in this session. */
 export const selectInvalidPaths = (state) => state.sync.invalidPaths;
 
-const createCountSelector = (isCounted) =>
+// Without refused deletions, which the user cannot act on.
+const listUnsyncedRecords = (collectionName, recordsById) =>
+  Object.entries(recordsById)
+    .filter(
+      ([, {syncState, isDeleted}]) =>
+        syncState === 'pending' || (syncState === 'refused' && !isDeleted),
+    )
+    .map(([id, {document, syncState, isDeleted}]) => ({
+      id,
+      collectionName,
+      name: document.name,
+      syncState,
+      isDeleted,
+    }));
+
+/** `[{id, collectionName, name, syncState, isDeleted}]`, pending or refused. */
+export const selectUnsyncedRecords = createSelector(
+  (state) => selectRecords(state, 'profiles'),
+  (state) => selectRecords(state, 'installations'),
+  (profiles, installations) => [
+    ...listUnsyncedRecords('profiles', profiles),
+    ...listUnsyncedRecords('installations', installations),
+  ],
+);
+
+const createCountSelector = (syncState) =>
   createSelector(
-    (state) => selectRecords(state, 'profiles'),
-    (state) => selectRecords(state, 'installations'),
-    (profiles, installations) =>
-      [...Object.values(profiles), ...Object.values(installations)].filter(
-        isCounted,
-      ).length,
+    selectUnsyncedRecords,
+    (records) =>
+      records.filter((record) => record.syncState === syncState).length,
   );
 
-export const selectPendingCount = createCountSelector(
-  ({syncState}) => syncState === 'pending',
-);
+export const selectPendingCount = createCountSelector('pending');
 
-/** Without refused deletions, which no screen can show. */
-export const selectRefusedCount = createCountSelector(
-  ({syncState, isDeleted}) => syncState === 'refused' && !isDeleted,
-);
+export const selectRefusedCount = createCountSelector('refused');
 
 export default syncSlice.reducer;

@@ -1,18 +1,16 @@
 import {useSelector} from 'react-redux';
 
-import {selectUnsyncedRecords} from '../../redux/reducers/unsyncedRecords';
+import {joinParts} from '../../lighting/valueText';
+import {selectUnsyncedRecords} from '../../redux/reducers/syncReducer';
 import Hint from '../components/Hint';
 import ListRow from '../components/ListRow';
 import RowGroup from '../components/RowGroup';
 import SectionTitle from '../components/SectionTitle';
-import {SYNC_BADGES} from './syncText';
+import {SYNC_MARKS} from './syncText';
 
 const MAX_ROW_COUNT = 20;
 
-const COLLECTIONS = {
-  profiles: {icon: 'bookmark-outline', label: 'Profile'},
-  installations: {icon: 'post-lamp', label: 'Installation'},
-};
+const COLLECTION_LABELS = {profiles: 'Profile', installations: 'Installation'};
 
 const UnsyncedRecords = () => {
   const records = useSelector(selectUnsyncedRecords);
@@ -24,14 +22,14 @@ const UnsyncedRecords = () => {
       <SectionTitle>Only on this phone</SectionTitle>
       <RowGroup>
         {records.slice(0, MAX_ROW_COUNT).map((record) => {
-          const {icon, label} = COLLECTIONS[record.collectionName];
+          const {icon, tone, label} = SYNC_MARKS[record.syncState];
           return (
             <ListRow
               key={record.id}
-              icon={icon}
+              icon={icon} iconTone={tone}
               title={record.name}
-              subtitle={record.isDeleted ? `${label}, deleted` : label}
-              badge={SYNC_BADGES[record.syncState]}
+              subtitle={joinParts(COLLECTION_LABELS[record.collectionName], record.isDeleted && 'Deleted', label)}
+              
             />
           );
         })}

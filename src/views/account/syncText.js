@@ -1,7 +1,7 @@
-/** Badge props for each `syncState` that needs a mark. */
-export const SYNC_BADGES = {
-  pending: {label: 'Not synced', tone: 'warning'},
-  refused: {label: 'Refused', tone: 'error'},
+/** The mark of each `syncState` that needs one. */
+export const SYNC_MARKS = {
+  pending: {label: 'Not synced', tone: 'warning', icon: 'cloud-upload-outline'},
+  refused: {label: 'Refused', tone: 'error', icon: 'cloud-alert-outline'},
 };
 
 export const formatChangeCount = (count) =>

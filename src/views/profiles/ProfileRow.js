@@ -1,6 +1,6 @@
 import {hasTunableWhite} from '../../lighting/capabilities';
 import {joinParts} from '../../lighting/valueText';
-import {SYNC_BADGES} from '../account/syncText';
+import {SYNC_MARKS} from '../account/syncText';
 import ListRow from '../components/ListRow';
 import {formatRecentTime} from '../components/timeText';
 
@@ -9,18 +9,19 @@ const formatTimerCount = (count) =>
 
 const ProfileRow = ({profile, now, onPress}) => {
   const {name, config, updatedAt, isOwn, syncState} = profile;
+  const syncMark = SYNC_MARKS[syncState];
+  const ownerIcon = isOwn ? 'bookmark-outline' : 'account-multiple-outline';
   return (
     <ListRow
-      icon={isOwn ? 'bookmark-outline' : 'account-multiple-outline'}
-      iconTone={isOwn ? 'warning' : 'neutral'}
+      icon={syncMark?.icon ?? ownerIcon}
+      iconTone={syncMark?.tone}
       title={name}
       subtitle={joinParts(
         formatTimerCount(config.timers.length),
         config.sensor.enabled && 'sensor',
         hasTunableWhite(config) ? 'DT8' : config.output,
-        formatRecentTime(updatedAt, now),
+        syncMark?.label ?? formatRecentTime(updatedAt, now),
       )}
-      badge={SYNC_BADGES[syncState]}
       onPress={onPress}
     />
   );
