@@ -11,11 +11,7 @@ const AccountScreen = () => {
   return (
     <Screen>
       <Header title="Account" leading="none" />
-      {session === null ? (
-        <SignInForm isInTab />
-      ) : (
-        <AccountDetails session={session} />
-      )}
+      {session === null ? <SignInForm /> : <AccountDetails session={session} />}
     </Screen>
   );
 };

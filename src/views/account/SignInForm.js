@@ -20,8 +20,8 @@ import StaffFeatures from './StaffFeatures';
 
 const OFFLINE_ERROR = createSignInError('unavailable');
 
-/** The body and footer of the Account tab (`isInTab`) and the SignIn screen. */
-const SignInForm = ({isInTab = false}) => {
+/** The body and footer of the Account tab and the SignIn screen. */
+const SignInForm = () => {
   const dispatch = useDispatch();
   const isAvailable = useSelector(selectIsSignInAvailable);
   const isSigningIn = useSelector(selectIsSigningIn);
@@ -86,7 +86,7 @@ const SignInForm = ({isInTab = false}) => {
         </Card>
         <StaffFeatures />
       </Content>
-      <Footer isPlain={isInTab}>
+      <Footer>
         {error?.field === null &&
           (error.code === OFFLINE_ERROR.code ? (
             <Banner icon="wifi-off" title={error.message} />

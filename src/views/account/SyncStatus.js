@@ -68,7 +68,7 @@ const describeSync = (facts) => {
     tone: 'success',
     icon: 'cloud-check-outline',
     title: 'Everything is synced',
-    message: 'Your colleagues see your profiles and installations.',
+    message: pendingText,
   };
 };
 

@@ -26,10 +26,14 @@ const UnsyncedRecords = () => {
           return (
             <ListRow
               key={record.id}
-              icon={icon} iconTone={tone}
+              icon={icon}
+              iconTone={tone}
               title={record.name}
-              subtitle={joinParts(COLLECTION_LABELS[record.collectionName], record.isDeleted && 'Deleted', label)}
-              
+              subtitle={joinParts(
+                COLLECTION_LABELS[record.collectionName],
+                record.isDeleted && 'Deleted',
+                label,
+              )}
             />
           );
         })}

@@ -1,9 +1,12 @@
 import {StyleSheet, View} from 'react-native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 
 import {spacing} from '../../assets/metrics';
+import {publishInstallation} from '../../redux/actions/installationActions';
+import {hasCustomName} from '../../redux/reducers/deviceReducer';
 import {selectInstallation} from '../../redux/reducers/installationReducer';
 import {selectIsStaff} from '../../redux/reducers/sessionReducer';
+import Banner from '../components/Banner';
 import Hint from '../components/Hint';
 import Icon from '../components/Icon';
 
@@ -41,12 +44,35 @@ const describeSharing = ({isStaff, isDemo, installation}) => {
   }
 };
 
+const hasFieldsToShare = (device) =>
+  !device.isDemo &&
+  (hasCustomName(device) || device.lat !== null || device.photoUri !== null);
+
 /** One line on who sees the device's name, location and photo record. */
 const SharingStatus = ({device}) => {
+  const dispatch = useDispatch();
   const isStaff = useSelector(selectIsStaff);
   const installation = useSelector((state) =>
     selectInstallation(state, device.id),
   );
+
+  // Values set by a guest or read from the controller are not published by themselves.
+  if (isStaff && installation === null && hasFieldsToShare(device)) {
+    return (
+      <Banner
+        tone="neutral"
+        icon="cloud-outline"
+        message="Your colleagues cannot see this installation yet."
+        actions={[
+          {
+            title: 'Share with colleagues',
+            onPress: () => dispatch(publishInstallation(device.id)),
+          },
+        ]}
+      />
+    );
+  }
+
   const {
     icon,
     color = 'textSecondary',

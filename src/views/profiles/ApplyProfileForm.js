@@ -5,7 +5,6 @@ import {useDispatch, useSelector} from 'react-redux';
 import {formatLocation} from '../../lighting/location';
 import {adaptProfile, hasSameWiring} from '../../lighting/profileAdaptation';
 import {applyProfile} from '../../redux/actions/applyProfileActions';
-import {setLocationFromPhone} from '../../redux/actions/locationActions';
 import {explainError} from '../../redux/errorText';
 import {
   selectControllerConfig,
@@ -82,29 +81,29 @@ const ApplyProfileForm = ({device, profile}) => {
             message="The profile replaces them."
           />
         )}
-        {device.isLocationUnwritten && (
-          <Banner
-            tone="neutral"
-            icon="map-marker-outline"
-            title="The location is written too"
-            message={formatLocation(device)}
-          />
-        )}
-        {(includeWiring || !hasSameWiring(profileConfig, targetConfig)) && (
-          <WiringSwitch
-            profileConfig={profileConfig}
-            targetConfig={targetConfig}
-            value={includeWiring}
-            isDisabled={isWriting}
-            onChange={setIncludeWiring}
-          />
-        )}
         <AdaptationPreview
           device={device}
           currentConfig={targetConfig}
           adaptation={adaptation}
-          onUsePhonePosition={() => dispatch(setLocationFromPhone(deviceId))}
-        />
+        >
+          {device.isLocationUnwritten && (
+            <Banner
+              tone="neutral"
+              icon="map-marker-outline"
+              title="The location is written too"
+              message={formatLocation(device)}
+            />
+          )}
+          {(includeWiring || !hasSameWiring(profileConfig, targetConfig)) && (
+            <WiringSwitch
+              profileConfig={profileConfig}
+              targetConfig={targetConfig}
+              value={includeWiring}
+              isDisabled={isWriting}
+              onChange={setIncludeWiring}
+            />
+          )}
+        </AdaptationPreview>
       </Content>
       <Footer>
         <FieldError
@@ -114,7 +113,7 @@ const ApplyProfileForm = ({device, profile}) => {
         />
         <Button
           title={errorCode === null ? 'Write to device' : 'Write again'}
-          icon="upload"
+          icon="bluetooth-transfer"
           isDisabled={!isConnected || adaptation.isLocationMissing}
           isBusy={isWriting}
           onPress={hasDraft ? () => setIsConfirmationOpen(true) : handleWrite}

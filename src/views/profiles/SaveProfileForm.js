@@ -94,7 +94,7 @@ const SaveProfileForm = ({device}) => {
         <Card>
           <TextField
             label="Profile name"
-            placeholder="Residential street"
+            placeholder="For example, Ring road"
             value={name}
             error={saveError}
             autoFocus={canSave}
