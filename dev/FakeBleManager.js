@@ -152,6 +152,11 @@ export class FakeBleManager {
       throw createBleError('DeviceDisconnected', GATT_ERROR);
     }
     peripheral.link = await this.#openLink(peripheral, requestMTU);
+    // A controller that is swapping its firmware takes seconds to answer.
+    if (!peripheral.isInRange || this.#state !== 'PoweredOn') {
+      this.#dropLink(peripheral);
+      throw createBleError('DeviceDisconnected');
+    }
     return {id, mtu: DEFAULT_MTU};
   }
 

@@ -3,8 +3,8 @@ import {COMMANDS, GROUPS, RESULT_CODES} from '../src/controller/smpCommands';
 import {decodeFrame, OPERATIONS} from '../src/controller/smpFrame';
 import {encodeReply} from '../src/simulator/commandDispatch';
 
-/** The faults that FakeBleManager can inject, with their labels in the preview. */
-export const FAULTS = {
+/** The faults that affect connecting and writing settings. */
+export const LINK_FAULTS = {
   gatt133: 'Every other connection attempt fails (GATT 133)',
   slowNotifications: 'The first replies of a link are lost',
   hangingWrites: 'Writes never finish',
@@ -17,6 +17,11 @@ export const FAULTS = {
   disconnectOnWrite: 'The link drops during a config write',
   disconnectAfterWrite: 'The link drops before the read-back',
   failStartTimers: 'The start-timers command is refused',
+};
+
+/** The faults that FakeBleManager can inject, with their labels in the preview. */
+export const FAULTS = {
+  ...LINK_FAULTS,
   flashError: 'Firmware: a flash write fails',
   disconnectOnUpload: 'Firmware: the link drops during the upload',
   disconnectOnReset: 'Firmware: the link drops before each reset',

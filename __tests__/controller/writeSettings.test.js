@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {FAULTS} from '../../dev/FakeBleManager';
+import {LINK_FAULTS} from '../../dev/linkFaults';
 import {SAMPLE_CONTROLLERS} from '../../dev/sampleControllers';
 import {configArbitrary} from '../lighting/configArbitrary';
 import {
@@ -175,7 +175,7 @@ describe('under link faults', () => {
   );
 
   test('a write succeeds only if the controller holds it, whenever a fault starts', async () => {
-    const faultArbitrary = fc.constantFrom(...Object.keys(FAULTS));
+    const faultArbitrary = fc.constantFrom(...Object.keys(LINK_FAULTS));
     const outcomeKinds = new Set();
     await fc.assert(
       fc.asyncProperty(

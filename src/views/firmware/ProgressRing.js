@@ -4,7 +4,7 @@ import Svg, {Circle} from 'react-native-svg';
 import {useColors} from '../../assets/theme';
 
 const SIZE = 168;
-const COMPACT_SIZE = 136;
+const COMPACT_SIZE = 148;
 const COMPACT_WINDOW_HEIGHT = 640;
 const STROKE_WIDTH = 12;
 

@@ -82,7 +82,7 @@ const UpdateOffer = ({device, lastUpdate}) => {
           <ListRow
             icon="download"
             title="Firmware downloads"
-            subtitle="For updates without signal"
+            subtitle="For use without signal"
             onPress={() => navigation.navigate('FirmwareDownloads')}
           />
         </RowGroup>

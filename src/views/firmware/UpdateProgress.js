@@ -14,18 +14,28 @@ import {formatTimeLeft} from './firmwareFormat';
 // The ring does not grow with the text size, so its text does not either.
 const RING_FONT_SCALE = 1;
 
-const listSteps = (currentStep) => [
+const STEPS = [
   {
     key: 'download',
-    label:
-      currentStep === 'download'
-        ? 'Downloading and checking'
-        : 'Downloaded and checked',
+    label: 'Downloading and checking',
+    doneLabel: 'Downloaded and checked',
   },
-  {key: 'upload', label: 'Sending to the controller'},
-  {key: 'restart', label: 'Restart'},
+  {
+    key: 'upload',
+    label: 'Sending to the controller',
+    doneLabel: 'Sent to the controller',
+  },
+  {key: 'restart', label: 'Restart', doneLabel: 'Restarted'},
   {key: 'confirm', label: 'Confirm new version'},
 ];
+
+const listSteps = (currentKey) => {
+  const currentIndex = STEPS.findIndex(({key}) => key === currentKey);
+  return STEPS.map(({key, label, doneLabel}, index) => ({
+    key,
+    label: index < currentIndex ? doneLabel : label,
+  }));
+};
 
 const describeRing = ({step, progress}, download) => {
   switch (step) {
@@ -53,8 +63,8 @@ const describeAdvice = ({step, progress}) => {
     return `Weak link, so it started again (attempt ${progress.attemptNumber} of ${MAX_UPLOAD_ATTEMPTS}). Move closer.`;
   }
   return step === 'restart'
-    ? 'This can take up to 90 s. Stay near the luminaire.'
-    : 'Stay near the luminaire, with Polelux open';
+    ? 'Stay near. This takes up to 90 s'
+    : 'Stay near, and keep Polelux open';
 };
 
 /** A running `update`. `release` is absent when a pending one is finished. */
