@@ -1,3 +1,4 @@
+const {reloadApp} = require('../support/browser');
 const {signIn} = require('../support/signIn');
 const {
   openTab,
@@ -113,6 +114,26 @@ module.exports = {
     );
     await waitForText(page, 'The update needs a reconnect to finish');
     await capture('pending');
+    await press(page, 'Back');
+    await capture('pending-tab');
+
+    // Without its record of the update, this phone stands for another one.
+    await page.waitForFunction(
+      () => window.services.controllers[2].getState().firmware === '1.83',
+    );
+    await page.evaluate(async () => {
+      const {keyValueStorage} = window.services;
+      const keys = await keyValueStorage.getAllKeys();
+      await keyValueStorage.removeItem(
+        keys.find((key) => key.startsWith('pendingUpdate/')),
+      );
+    });
+    await reloadApp(page);
+    await openFirmwareTab(page);
+    await waitForText(page, 'An update to 1.83 was not finished');
+    await capture('unfinished');
+    await press(page, 'Finish update');
+    await waitForText(page, 'Up to date');
   },
 
   downloads: async (page, capture) => {
