@@ -119,6 +119,14 @@ describe('with a connected controller', () => {
     );
   });
 
+  test('sun timers that stopped after the write show in the device export', async () => {
+    await writeStartLevel(store, SAMPLE, 60);
+    await store.run(updateDevice(DEVICE_ID, {isStartTimersPending: true}));
+    expect(await loadLuminaires({})).toMatchObject([
+      {result: 'timersNotStarted'},
+    ]);
+  });
+
   test('a device that was only read is not verified', async () => {
     expect(await loadLuminaires({})).toMatchObject([
       {result: 'unverified', config: SAMPLE.config},

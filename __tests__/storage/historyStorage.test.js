@@ -177,6 +177,15 @@ describe('with ten full pages', () => {
     },
   );
 
+  test('a damaged newest page that cannot be set aside is not overwritten', async () => {
+    keyValueStorage.entries.set('historyPage/10', '[{');
+    jest
+      .spyOn(keyValueStorage, 'setItem')
+      .mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    await history.append(createWrite());
+    expect(keyValueStorage.entries.get('historyPage/10')).toBe('[{');
+  });
+
   test('a damaged page is reported and the others load', async () => {
     keyValueStorage.entries.set('historyPage/3', '[{"id":1}]');
     expect(await listAll(history)).toHaveLength(9 * PAGE_SIZE + 1);

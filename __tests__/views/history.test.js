@@ -103,7 +103,7 @@ test('a replacement leads to the old controller’s history', async () => {
       }),
     );
   });
-  await press(/replaced/);
+  await press(/Replaced/);
   await press(/^Old controller’s history/);
   expect(
     screen.getByRole('button', {name: /^Settings edited/}),

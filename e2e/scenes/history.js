@@ -17,6 +17,7 @@ const varyEntries = (page) =>
       {source: 'profile', deviceName, startTimers: 'failed'},
       {
         type: 'firmware',
+        firmware: '1.82',
         fromVersion: '1.81',
         toVersion: '1.82',
         errorMessage: null,
@@ -44,6 +45,22 @@ module.exports = {
     await breakStorageReads(page, 'hang');
     await press(page, 'Try again');
     await capture('loading');
+  },
+
+  trimmed: async (page, capture) => {
+    await loadSampleData(page, {deviceCount: 5, entryCount: 10});
+    // After trimming, the first 25 pages are gone.
+    await page.evaluate(async () => {
+      const {keyValueStorage} = window.services;
+      await keyValueStorage.setItem(
+        'historyPage/25',
+        await keyValueStorage.getItem('historyPage/0'),
+      );
+      await keyValueStorage.removeItem('historyPage/0');
+    });
+    await press(page, 'History');
+    await waitForText(page, 'The oldest history was removed');
+    await capture('trimmed');
   },
 
   entries: async (page, capture) => {
@@ -74,7 +91,7 @@ module.exports = {
     await capture('restored');
     await press(page, 'More');
     await press(page, 'History');
-    await waitForText(page, 'Street commissioned');
+    await waitForText(page, 'Street commissioning');
     await capture('device');
     await openEntry(page, /Saved/);
     await press(page, 'Restore');

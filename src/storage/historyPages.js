@@ -37,9 +37,10 @@ export const createHistoryPages = (recordStore) => {
 
     /** Resolves to `{pageIndex, entries}` of the page that takes the next entry. */
     readOpenPage: async () => {
-      const pageIndex = (await listIndexes()).at(-1) ?? 0;
+      const pageIndex = (await listIndexes()).at(-1) ?? -1;
       const entries = await read(pageIndex);
-      return entries.length < PAGE_SIZE
+      // A stored page reads as empty only if it is damaged, and is then left alone.
+      return entries.length > 0 && entries.length < PAGE_SIZE
         ? {pageIndex, entries}
         : {pageIndex: pageIndex + 1, entries: []};
     },

@@ -9,11 +9,12 @@ const NO_WRITE = {time: null, userEmail: null, profileName: null, config: null};
 
 const endSentence = (text) => (/[.!?]$/.test(text) ? text : `${text}.`);
 
-const describeWrite = (write, device, configsById) => {
+// A later start-timers command clears the device's flag.
+const hasStoppedTimers = (write, device) =>
+  write.startTimers === 'failed' && (device?.isStartTimersPending ?? true);
+
+const describeWrite = (write, configsById, areTimersStopped) => {
   const isSaved = write.errorCode === null;
-  // A later start-timers command clears the device's flag.
-  const areTimersStopped =
-    write.startTimers === 'failed' && (device?.isStartTimersPending ?? true);
   const savedResult = areTimersStopped ? 'timersNotStarted' : 'verified';
   return {
     time: write.time,
@@ -21,11 +22,13 @@ const describeWrite = (write, device, configsById) => {
     profileName: write.profileName,
     config: isSaved ? (configsById[write.afterId] ?? null) : null,
     result: isSaved ? savedResult : 'failed',
-    remarks: [
-      !isSaved && describeError(write.errorCode).title,
-      areTimersStopped && 'Settings verified, but the sun timers did not start',
-      write.replacedSerial && `Replaces controller ${write.replacedSerial}`,
-    ],
+    remarks: isSaved
+      ? [
+          areTimersStopped &&
+            'Settings verified, but the sun timers did not start',
+          write.replacedSerial && `Replaces controller ${write.replacedSerial}`,
+        ]
+      : [describeError(write.errorCode).title],
   };
 };
 
@@ -41,7 +44,9 @@ const createLuminaire = (device, fields) => ({
 
 /** The present state. `config` is the one last read from the controller. */
 export const createDeviceLuminaire = ({device, write, config, configsById}) => {
-  const outcome = write && describeWrite(write, device, configsById);
+  // A firmware update can also stop the sun timers.
+  const outcome =
+    write && describeWrite(write, configsById, device.isStartTimersPending);
   const isWriteCurrent =
     write !== null &&
     (outcome.result === 'failed' || isEqual(outcome.config, config));
@@ -74,7 +79,7 @@ export const createDayLuminaire = ({device, entries, write, configsById}) => {
   const {deviceId, deviceName, serial, firmware, time, userEmail} =
     entries.at(-1);
   const outcome = write
-    ? describeWrite(write, device, configsById)
+    ? describeWrite(write, configsById, hasStoppedTimers(write, device))
     : {
         ...NO_WRITE,
         time,
@@ -111,7 +116,7 @@ const describePole = (pole, outcome) => {
 export const createPoleLuminaire = ({pole, device, write, configsById}) => {
   const outcome = describePole(
     pole,
-    write && describeWrite(write, device, configsById),
+    write && describeWrite(write, configsById, hasStoppedTimers(write, device)),
   );
   const storedLocation = device && getDeviceLocation(device);
   const scanLocation = pole.fix && {lat: pole.fix.lat, lon: pole.fix.lon};

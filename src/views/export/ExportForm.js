@@ -37,8 +37,16 @@ const FORMATS = [
 ];
 
 const DELIMITERS = [
-  {value: ',', label: 'Comma', hint: 'For an Excel that writes 52.5.'},
-  {value: ';', label: 'Semicolon', hint: 'For an Excel that writes 52,5.'},
+  {
+    value: ',',
+    label: 'Comma',
+    hint: 'Choose this if your Excel uses decimal points (52.5).',
+  },
+  {
+    value: ';',
+    label: 'Semicolon',
+    hint: 'Choose this if your Excel uses decimal commas (52,5).',
+  },
 ];
 
 const findOption = (options, value) =>

@@ -2,10 +2,10 @@ import {describeError} from '../../redux/errorText';
 
 const SOURCE_TITLES = {
   edit: 'Settings edited',
-  location: 'Location set',
-  profile: 'Profile applied',
-  batch: 'Street commissioned',
-  replacement: 'Settings carried over',
+  location: 'Location changed',
+  profile: 'Settings from a profile',
+  batch: 'Street commissioning',
+  replacement: 'Settings from the old controller',
 };
 
 const describeWriteResult = ({errorCode, startTimers}) => {
@@ -61,12 +61,12 @@ const DESCRIBERS = {
   }),
   replacement: ({serial, replacedSerial}) => ({
     icon: 'swap-horizontal',
-    action: `${serial} replaced ${replacedSerial}`,
+    action: `Old: ${replacedSerial}\nNew: ${serial}`,
     result: {
       tone: 'neutral',
       label: 'Replaced',
       title: 'Controller replaced',
-      message: `${serial} took over from ${replacedSerial}.`,
+      message: 'The new controller took over the old one’s settings.',
     },
   }),
 };
