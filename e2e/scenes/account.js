@@ -1,0 +1,49 @@
+const {TEST_LOGINS} = require('../../dev/testLogins');
+const {signIn, submitSignIn} = require('../support/signIn');
+const {
+  enterText,
+  openTab,
+  press,
+  waitForText,
+} = require('../support/userActions');
+
+const setOnline = (page, isOnline) =>
+  page.evaluate((value) => window.services.network.setOnline(value), isOnline);
+
+module.exports = {
+  signedOut: async (page, capture) => {
+    await openTab(page, 'Account');
+    await capture('form');
+    await submitSignIn(page, {...TEST_LOGINS.staff, password: 'wrong'});
+    await waitForText(page, 'Wrong e-mail address or password');
+    await capture('wrong-password');
+    await submitSignIn(page, TEST_LOGINS.noRole);
+    await waitForText(page, 'not registered as staff');
+    await capture('not-staff');
+    await setOnline(page, false);
+    await openTab(page, 'Profiles');
+    await press(page, 'Sign in');
+    await capture('offline');
+  },
+  signedIn: async (page, capture) => {
+    await signIn(page);
+    await openTab(page, 'Account');
+    await waitForText(page, 'Everything is synced');
+    await capture('synced');
+    await setOnline(page, false);
+    await openTab(page, 'Profiles');
+    await press(page, /^Residential street, /);
+    await press(page, 'More');
+    await press(page, 'Save a copy');
+    await waitForText(page, 'Your profile');
+    await press(page, 'More');
+    await press(page, 'Rename');
+    await enterText(page, 'Name', 'Hauptverkehrsstraße Nord, Wintermonate');
+    await press(page, 'Save');
+    await press(page, 'Back');
+    await openTab(page, 'Account');
+    await capture('pending');
+    await press(page, 'Sign out');
+    await capture('sign-out');
+  },
+};
