@@ -67,7 +67,7 @@ export const discardEdits = (deviceId) => (dispatch, getState) => {
 };
 
 /** Runs `writeEdits` and keeps the cause of a failure. Resolves to `isSaved`. */
-export const submitEdits = (deviceId) => async (dispatch, getState) => {
+export const submitEdits = (deviceId) => async (dispatch) => {
   dispatch(writeFailureCleared(deviceId));
   const {isSaved, errorCode} = await dispatch(writeEdits(deviceId));
   if (!isSaved) {

@@ -1,7 +1,10 @@
 import {useSelector} from 'react-redux';
 
 import {describeError} from '../../redux/errorText';
-import {selectCachedConfig} from '../../redux/reducers/configReducer';
+import {
+  selectCachedConfig,
+  selectHasDraftConflict,
+} from '../../redux/reducers/configReducer';
 import {selectNeedsAppUpdate} from '../../redux/reducers/connectionReducer';
 import Content from '../components/Content';
 import StateView from '../components/StateView';
@@ -42,6 +45,9 @@ const ConfigTab = ({device}) => {
   const needsAppUpdate = useSelector((state) =>
     selectNeedsAppUpdate(state, device.id),
   );
+  const hasConflict = useSelector((state) =>
+    selectHasDraftConflict(state, device.id),
+  );
   const blockingState = getBlockingState({needsAppUpdate, cachedConfig});
   if (blockingState !== null) {
     return (
@@ -53,7 +59,8 @@ const ConfigTab = ({device}) => {
 
   return (
     <>
-      <Content>
+      {/* The key resets the scroll position, so that a new conflict is in view. */}
+      <Content key={String(hasConflict)}>
         <ConflictBanner deviceId={device.id} />
         <DeviceAlerts device={device} />
         <NightPreview deviceId={device.id} />

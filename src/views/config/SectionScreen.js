@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {useDispatch} from 'react-redux';
 
 import {SECTIONS} from '../../lighting/configText';
@@ -57,7 +58,9 @@ const SectionScreen = ({navigation, route}) => {
           errors={errors}
           getFieldProps={getFieldProps}
         />
-        <Hint>Edits stay on this phone until you write them.</Hint>
+        <Hint style={styles.note}>
+          Edits stay on this phone until you write them.
+        </Hint>
       </Content>
       <Footer>
         {sectionKey === 'timers' ? (
@@ -69,5 +72,9 @@ const SectionScreen = ({navigation, route}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({
+  note: {textAlign: 'center'},
+});
 
 export default SectionScreen;

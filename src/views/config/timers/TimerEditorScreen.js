@@ -17,6 +17,7 @@ import Footer from '../../components/Footer';
 import Header from '../../components/Header';
 import LeaveWarning from '../../components/LeaveWarning';
 import Screen from '../../components/Screen';
+import Sheet from '../../components/Sheet';
 import LocationPrompt from '../LocationPrompt';
 import {usePendingWrite} from '../usePendingWrite';
 import TimerForm from './TimerForm';
@@ -37,7 +38,8 @@ const TimerEditorScreen = ({navigation, route}) => {
   );
   const [timer, setTimer] = useState(initialTimer);
   const [isSaveRefused, setIsSaveRefused] = useState(false);
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  // 'location', 'delete' or null
+  const [sheet, setSheet] = useState(null);
   const [isFinished, setIsFinished] = useState(false);
 
   // In an effect, so that the LeaveWarning is inactive by then.
@@ -57,19 +59,23 @@ const TimerEditorScreen = ({navigation, route}) => {
     location: getDeviceLocation(device),
   });
   const {mode: locationError, ...fieldErrors} = errors;
-  const [firstFieldError] = Object.values(fieldErrors);
+  const hasFieldError = Object.keys(fieldErrors).length > 0;
+
+  const closeSheet = () => setSheet(null);
 
   const handleSave = () => {
-    if (Object.keys(errors).length > 0) {
+    if (hasFieldError) {
       setIsSaveRefused(true);
-      return;
+    } else if (locationError) {
+      setSheet('location');
+    } else {
+      dispatch(saveTimer(deviceId, timerIndex, timer));
+      setIsFinished(true);
     }
-    dispatch(saveTimer(deviceId, timerIndex, timer));
-    setIsFinished(true);
   };
 
   const handleDelete = () => {
-    setIsConfirmingDelete(false);
+    closeSheet();
     dispatch(deleteTimer(deviceId, timerIndex));
     setIsFinished(true);
   };
@@ -79,7 +85,7 @@ const TimerEditorScreen = ({navigation, route}) => {
     icon: 'trash-can-outline',
     label: 'Delete timer',
     isDisabled: isFinished,
-    onPress: () => setIsConfirmingDelete(true),
+    onPress: () => setSheet('delete'),
   };
   return (
     <Screen>
@@ -98,10 +104,7 @@ const TimerEditorScreen = ({navigation, route}) => {
         />
       </Content>
       <Footer>
-        {isSaveRefused && locationError && (
-          <LocationPrompt deviceId={deviceId} />
-        )}
-        {isSaveRefused && firstFieldError && (
+        {isSaveRefused && hasFieldError && (
           <FieldError message="Correct the marked setting first" />
         )}
         <Button
@@ -111,14 +114,24 @@ const TimerEditorScreen = ({navigation, route}) => {
         />
       </Footer>
       <LeaveWarning isActive={!isFinished && !isEqual(timer, initialTimer)} />
-      {isConfirmingDelete && (
+      {sheet === 'location' && locationError && (
+        <Sheet title="Timer not saved" onClose={closeSheet}>
+          <LocationPrompt deviceId={deviceId} />
+          <Button
+            title="Keep editing"
+            variant="secondary"
+            onPress={closeSheet}
+          />
+        </Sheet>
+      )}
+      {sheet === 'delete' && (
         <ConfirmSheet
           title={`Delete ${label}?`}
           message={summarizeTimer(initialTimer, config)}
           confirmTitle="Delete"
           isDestructive
           onConfirm={handleDelete}
-          onCancel={() => setIsConfirmingDelete(false)}
+          onCancel={closeSheet}
         />
       )}
     </Screen>

@@ -61,8 +61,8 @@ const TimersSection = ({device, config, errors, getFieldProps}) => {
             <ListRow
               key={timerIndex}
               icon={timer.enabled ? MODE_ICONS[timer.mode] : 'pause'}
-              title={joinParts(getTimerLabel(timerIndex), title)}
-              subtitle={detail}
+              title={title}
+              subtitle={joinParts(getTimerLabel(timerIndex), detail)}
               badge={getBadge(timer, timerIndex)}
               onPress={() =>
                 navigation.navigate('TimerEditor', {deviceId, timerIndex})
