@@ -1,14 +1,12 @@
 const {launchBrowser, openApp} = require('./support/browser');
+const {scanOldController} = require('./support/oldController');
 const {signIn} = require('./support/signIn');
 const {
   getPhone,
   openTab,
   press,
-  scanController,
   waitForText,
 } = require('./support/userActions');
-
-const CODE_WITH_1_79 = 'POLELUX:1:PX-2519-04420:B8N2TW7HK3DQ9XMF';
 
 let browser;
 beforeAll(async () => {
@@ -27,7 +25,7 @@ test('an update from 1.79 makes permanent insect-friendly dimming selectable', a
     name: 'Permanent',
   });
   await signIn(page);
-  await scanController(page, CODE_WITH_1_79);
+  await scanOldController(page);
   await openInsectDimming(page);
   expect(await permanentOption.isDisabled()).toBe(true);
   await press(page, 'Back');

@@ -1,14 +1,8 @@
 const {reloadApp} = require('../support/browser');
+const {OLD_SERIAL, scanOldController} = require('../support/oldController');
 const {signIn} = require('../support/signIn');
-const {
-  openTab,
-  press,
-  scanController,
-  waitForText,
-} = require('../support/userActions');
+const {openTab, press, waitForText} = require('../support/userActions');
 
-const SERIAL = 'PX-2519-04420';
-const CODE = `POLELUX:1:${SERIAL}:B8N2TW7HK3DQ9XMF`;
 const FAILURE_TITLE = 'Update failed — device unchanged';
 
 const setFault = (page, name) =>
@@ -25,7 +19,7 @@ const breakReleaseList = (page, isHanging = false) =>
   }, isHanging);
 
 const openFirmwareTab = async (page) => {
-  await scanController(page, CODE);
+  await scanOldController(page);
   await openTab(page, 'Firmware');
 };
 
@@ -106,7 +100,7 @@ module.exports = {
     await waitForText(page, 'restarting');
     await page.evaluate(
       (serial) => window.services.bleManager.setInRange(serial, false),
-      SERIAL,
+      OLD_SERIAL,
     );
     await capture('restarting');
     await page.evaluate(() =>
