@@ -54,6 +54,8 @@ export const setPoleResult = (poleId, errorCode) =>
     result: errorCode === null ? 'saved' : 'failed',
     errorCode,
     message: errorCode && describePoleError(errorCode).title,
+    // The reason for an earlier skip no longer applies to a saved pole.
+    ...(errorCode === null && {note: null}),
   });
 
 /** Loads the newest batches once. A pole that a restart interrupted has failed. */

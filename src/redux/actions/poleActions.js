@@ -149,7 +149,7 @@ export const commissionPole =
     dispatch(poleStepChanged({poleId, step: 'connecting'}));
     const locating = shouldLocate && dispatch(locatePole(poleId));
     // Stored before anything is sent, so that a restart finds it unfinished.
-    await dispatch(updatePole(poleId, {result: 'pending', note: null}));
+    await dispatch(updatePole(poleId, {result: 'pending'}));
     const errorCode = await dispatch(connectPole(poleId, key));
     // Awaited after a failure too: a retry from elsewhere needs this position.
     dispatch(poleStepChanged({poleId, step: 'locating'}));

@@ -7,12 +7,9 @@ import {
   selectRunningBatch,
 } from '../../redux/reducers/batchReducer';
 import {selectIsStaff} from '../../redux/reducers/sessionReducer';
-import Button from '../components/Button';
-import Content from '../components/Content';
-import Footer from '../components/Footer';
 import Header from '../components/Header';
+import PendingContent from '../components/PendingContent';
 import Screen from '../components/Screen';
-import StateView from '../components/StateView';
 import BatchSetup from './BatchSetup';
 import RunningBatch from './RunningBatch';
 
@@ -33,26 +30,14 @@ const BatchScreen = ({route}) => {
   return (
     <Screen>
       <Header title="Commission a street" />
-      {loadPhase === 'ready' && <BatchSetup initialProfileId={profileId} />}
-      {loadPhase === 'loading' && (
-        <Content>
-          <StateView isLoading message="Opening your batches" />
-        </Content>
-      )}
-      {loadPhase === 'failed' && (
-        <>
-          <Content>
-            <StateView
-              icon="database-alert-outline"
-              tone="error"
-              title="Your batches could not be read"
-              message="Nothing was deleted. Check that the phone has free storage space."
-            />
-          </Content>
-          <Footer>
-            <Button title="Try again" onPress={() => dispatch(loadBatches())} />
-          </Footer>
-        </>
+      {loadPhase === 'ready' ? (
+        <BatchSetup initialProfileId={profileId} />
+      ) : (
+        <PendingContent
+          phase={loadPhase}
+          subject="your batches"
+          onRetry={() => dispatch(loadBatches())}
+        />
       )}
     </Screen>
   );

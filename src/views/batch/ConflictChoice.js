@@ -30,7 +30,7 @@ const ConflictChoice = ({
 );
 
 const styles = StyleSheet.create({
-  choice: {gap: spacing.xs, paddingBottom: spacing.xs},
+  choice: {gap: spacing.sm, paddingBottom: spacing.xs},
 });
 
 export default ConflictChoice;

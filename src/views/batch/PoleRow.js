@@ -12,7 +12,7 @@ const RETRY_BADGE = {label: 'Retry', tone: 'error'};
 
 const describePole = ({result, serial, name, fix, message, note}) => {
   if (result === 'failed' || result === 'skipped') {
-    return note ?? message;
+    return result === 'skipped' ? note : message;
   }
   return [
     name !== serial && serial,

@@ -3,7 +3,6 @@ import {useCallback, useEffect, useState} from 'react';
 import {View, useWindowDimensions} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {formatPoleName} from '../../lighting/poleNumbering';
 import {keepScreenAwake} from '../../redux/actions/batchActions';
 import {cancelPole} from '../../redux/actions/poleActions';
 import {scanPole} from '../../redux/actions/poleScanActions';
@@ -21,10 +20,11 @@ import PoleSheet from './PoleSheet';
 import ResumeBatchSheet from './ResumeBatchSheet';
 
 const CAMERA_HEIGHT_RATIO = 0.29;
+const MIN_CAMERA_HEIGHT = 180;
 
+// The number comes first, because a long street name is cut off.
 const describeNextPole = ({streetName, nextPoleNumber}) =>
-  streetName &&
-  `Next: ${formatPoleName(streetName, nextPoleNumber) ?? 'no pole number left'}`;
+  streetName && `Next: ${nextPoleNumber ?? 'no number left'} · ${streetName}`;
 
 /** `requestedProfileId` is the profile that the user came here to apply, or null. */
 const RunningBatch = ({batch, requestedProfileId}) => {
@@ -61,7 +61,11 @@ const RunningBatch = ({batch, requestedProfileId}) => {
         subtitle={describeNextPole(batch)}
         actions={[torchAction]}
       />
-      <View style={{height: height * CAMERA_HEIGHT_RATIO}}>
+      <View
+        style={{
+          height: Math.max(height * CAMERA_HEIGHT_RATIO, MIN_CAMERA_HEIGHT),
+        }}
+      >
         <CodeScanner
           isCompact
           isTorchOn={isTorchOn}

@@ -1,5 +1,5 @@
-import {useCallback, useEffect, useState} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useMemo, useState} from 'react';
+import {useSelector} from 'react-redux';
 
 import {loadReplacementSources} from '../../redux/actions/replacementActions';
 import {selectDeviceById} from '../../redux/reducers/deviceReducer';
@@ -8,82 +8,60 @@ import Button from '../components/Button';
 import Content from '../components/Content';
 import Footer from '../components/Footer';
 import Header from '../components/Header';
+import PendingContent from '../components/PendingContent';
 import Screen from '../components/Screen';
 import SignInPrompt from '../components/SignInPrompt';
 import StateView from '../components/StateView';
+import {useThunkResult} from '../components/useThunkResult';
 import CarriedOverFacts from './CarriedOverFacts';
 
 const ReplaceControllerScreen = ({navigation, route}) => {
   const {deviceId} = route.params;
-  const dispatch = useDispatch();
   const device = useSelector((state) => selectDeviceById(state, deviceId));
   const isStaff = useSelector(selectIsStaff);
-  const [sources, setSources] = useState(null);
-  const [hasLoadFailed, setHasLoadFailed] = useState(false);
+  const thunk = useMemo(() => loadReplacementSources(deviceId), [deviceId]);
+  const {phase, result: sources, retry} = useThunkResult(thunk);
   const [sourceIndex, setSourceIndex] = useState(0);
   const source = sources?.[sourceIndex];
 
-  const loadSources = useCallback(() => {
-    setHasLoadFailed(false);
-    dispatch(loadReplacementSources(deviceId)).then(setSources, () =>
-      setHasLoadFailed(true),
-    );
-  }, [dispatch, deviceId]);
-  useEffect(loadSources, [loadSources]);
+  const openScanner = () =>
+    navigation.navigate('ReplacementScan', {oldDeviceId: deviceId, source});
 
   return (
     <Screen>
       <Header title="Replace controller" subtitle={device.name} />
-      <Content>
-        {!isStaff && <SignInPrompt purpose="replace a controller" />}
-        {hasLoadFailed && (
-          <>
-            <StateView
-              icon="database-alert-outline"
-              tone="error"
-              title="Its history could not be read"
-              message="Polelux needs it to find the last verified settings."
-            />
+      {phase === 'ready' ? (
+        <>
+          <Content>
+            {!isStaff && <SignInPrompt purpose="replace a controller" />}
+            {source ? (
+              <CarriedOverFacts
+                device={device}
+                sources={sources}
+                sourceIndex={sourceIndex}
+                onSourceIndexChange={setSourceIndex}
+              />
+            ) : (
+              <StateView
+                icon="file-question-outline"
+                tone="warning"
+                title="No settings to carry over"
+                message="This phone holds none for this controller. Scan the new one from the Devices tab and apply a profile."
+              />
+            )}
+          </Content>
+          <Footer>
             <Button
-              title="Try again"
-              variant="secondary"
-              onPress={loadSources}
+              title="Scan the new controller"
+              icon="qrcode-scan"
+              isDisabled={!isStaff || !source}
+              onPress={openScanner}
             />
-          </>
-        )}
-        {sources === null && !hasLoadFailed && (
-          <StateView isLoading message="Finding its last settings" />
-        )}
-        {sources?.length === 0 && (
-          <StateView
-            icon="file-question-outline"
-            tone="warning"
-            title="No settings to carry over"
-            message="This phone holds none for this controller. Scan the new one from the Devices tab and apply a profile."
-          />
-        )}
-        {source && (
-          <CarriedOverFacts
-            device={device}
-            sources={sources}
-            sourceIndex={sourceIndex}
-            onSourceIndexChange={setSourceIndex}
-          />
-        )}
-      </Content>
-      <Footer>
-        <Button
-          title="Scan the new controller"
-          icon="qrcode-scan"
-          isDisabled={!isStaff || !source}
-          onPress={() =>
-            navigation.navigate('ReplacementScan', {
-              oldDeviceId: deviceId,
-              source,
-            })
-          }
-        />
-      </Footer>
+          </Footer>
+        </>
+      ) : (
+        <PendingContent phase={phase} subject="its history" onRetry={retry} />
+      )}
     </Screen>
   );
 };

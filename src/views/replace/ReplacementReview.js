@@ -1,8 +1,7 @@
 import {useMemo} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 
 import {formatLocation} from '../../lighting/location';
-import {setLocationFromPhone} from '../../redux/actions/locationActions';
 import {
   getReplacedName,
   planReplacement,
@@ -25,7 +24,6 @@ import {describeSource} from './sourceText';
 
 /** The body and footer that show what the connected replacement will receive. */
 const ReplacementReview = ({oldDeviceId, newDeviceId, source, onWrite}) => {
-  const dispatch = useDispatch();
   const oldDevice = useSelector((state) =>
     selectDeviceById(state, oldDeviceId),
   );
@@ -66,7 +64,6 @@ const ReplacementReview = ({oldDeviceId, newDeviceId, source, onWrite}) => {
           device={{...newDevice, ...location}}
           currentConfig={currentConfig}
           adaptation={adaptation}
-          onUsePhonePosition={() => dispatch(setLocationFromPhone(newDeviceId))}
         />
         <SectionTitle>After the replacement</SectionTitle>
         <RowGroup>
