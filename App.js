@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 
+import {ThemeProvider} from './src/assets/theme';
 import {createAppStore} from './src/redux/store';
 import {ServicesContext} from './src/views/ServicesContext';
 import ErrorBoundary from './src/views/app/ErrorBoundary';
@@ -24,16 +25,18 @@ const App = ({services}) => {
       <SafeAreaProvider>
         <Provider store={store}>
           <ServicesContext value={viewServices}>
-            <StatusBar barStyle="light-content" />
-            <StartupGate>
-              <ErrorBoundary>
-                <OverlayHost>
-                  <RootNavigator />
-                  <StorageAlert />
-                </OverlayHost>
-              </ErrorBoundary>
-            </StartupGate>
-            <NoticeHost />
+            <ThemeProvider>
+              <StatusBar barStyle="light-content" />
+              <StartupGate>
+                <ErrorBoundary>
+                  <OverlayHost>
+                    <RootNavigator />
+                    <StorageAlert />
+                  </OverlayHost>
+                </ErrorBoundary>
+              </StartupGate>
+              <NoticeHost />
+            </ThemeProvider>
           </ServicesContext>
         </Provider>
       </SafeAreaProvider>

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import {FAULTS} from '../../dev/FakeBleManager';
+import {LINK_FAULTS} from '../../dev/linkFaults';
 import {SAMPLE_CONTROLLERS} from '../../dev/sampleControllers';
 import {createTimer, changeTimerMode} from '../../src/lighting/defaultConfig';
 import {
@@ -28,7 +28,7 @@ const SAMPLE = SAMPLE_CONTROLLERS[1];
 const SUNSET_TIMER = changeTimerMode(createTimer('sunset'), 'sunset');
 
 const attemptArbitrary = fc.record({
-  fault: fc.option(fc.constantFrom(...Object.keys(FAULTS)), {freq: 4}),
+  fault: fc.option(fc.constantFrom(...Object.keys(LINK_FAULTS)), {freq: 4}),
   // The number of microtasks into the write at which the link drops.
   dropIndex: fc.option(fc.nat(400), {freq: 2}),
   isRestartedAfterwards: fc.nat(7).map((value) => value === 0),

@@ -1,15 +1,23 @@
+import {createContext, useContext} from 'react';
 import {StyleSheet, useColorScheme} from 'react-native';
 
 import {darkColors, lightColors} from './colors';
 
+const IsDarkContext = createContext(false);
+
+/** Follows the phone's theme, with one subscription for the whole app. */
+export const ThemeProvider = ({children}) => (
+  <IsDarkContext value={useColorScheme() === 'dark'}>{children}</IsDarkContext>
+);
+
 export const useColors = () =>
-  useColorScheme() === 'dark' ? darkColors : lightColors;
+  useContext(IsDarkContext) ? darkColors : lightColors;
 
 /** Builds a style sheet for each theme and returns a hook that selects one. */
 export const createStyleHook = (buildStyles) => {
   const lightStyles = StyleSheet.create(buildStyles(lightColors));
   const darkStyles = StyleSheet.create(buildStyles(darkColors));
-  return () => (useColorScheme() === 'dark' ? darkStyles : lightStyles);
+  return () => (useContext(IsDarkContext) ? darkStyles : lightStyles);
 };
 
 /** The colour names and icon of each message tone. */
