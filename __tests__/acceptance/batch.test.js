@@ -35,7 +35,7 @@ const startBatch = async ({samples, includeWiring = true} = {}) => {
       createdAt: 1,
       updatedAt: 1,
       ownerId: 'colleague',
-      operatorId: 'stadtlicht',
+      operatorId: 'city-north',
     });
   }
   await renderApp(services);

@@ -26,7 +26,7 @@ test('a build without Firebase settings says that sign-in is not set up', async 
 
 test.each([
   ['an empty email', {email: ''}, 'email'],
-  ['an email without @', {email: 'anna'}, 'email'],
+  ['an email without @', {email: 'staff'}, 'email'],
   ['an overlong email', {email: `${'a'.repeat(255)}@b.test`}, 'email'],
   ['an empty password', {password: ''}, 'password'],
 ])('%s is refused without a request', async (description, changes, field) => {

@@ -30,7 +30,7 @@ export const createLuminaire = (fields) => ({
   result: 'verified',
   remarks: [],
   time: Date.parse('2027-07-12T22:30:00Z'),
-  userEmail: 'anna@stadtlicht.test',
+  userEmail: 'staff@city-north.test',
   profileName: 'Street A',
   config: createDefaultConfig(),
   ...fields,

@@ -9,8 +9,8 @@ const formatReport = (luminaires, fields) =>
     luminaires,
     photoUrisById: {},
     createdAt: Date.parse('2027-07-13T08:00:00Z'),
-    userEmail: 'anna@stadtlicht.test',
-    operatorId: 'stadtlicht',
+    userEmail: 'staff@city-north.test',
+    operatorId: 'city-north',
     ...fields,
   });
 

@@ -37,7 +37,7 @@ const saveProfileOffline = async () => {
 };
 
 test.each([
-  [{email: 'anna', password: 'x'}, 'Enter your e-mail address'],
+  [{email: 'staff', password: 'x'}, 'Enter your e-mail address'],
   [{...TEST_LOGINS.staff, password: 'x'}, 'Wrong e-mail address or password'],
   [TEST_LOGINS.noRole, /not registered as staff/],
 ])('the login %j is refused and stays typed', async (login, message) => {

@@ -33,7 +33,7 @@ const openOverview = async ({isGuest = false, ownerId} = {}) => {
       photoUrl: 'polelux-photo://other/photo.jpg',
       updatedAt: 1,
       ownerId,
-      operatorId: 'stadtlicht',
+      operatorId: 'city-north',
     });
   }
   await renderApp(services);

@@ -31,7 +31,7 @@ const seedProfile = (services, fields) =>
     createdAt: 1,
     updatedAt: 1,
     ownerId: 'staff',
-    operatorId: 'stadtlicht',
+    operatorId: 'city-north',
     ...fields,
   });
 

@@ -9,7 +9,7 @@ const printInstructions = () => {
   for (const [name, {email, password}] of Object.entries(TEST_LOGINS)) {
     const operatorId = TEST_OPERATOR_IDS[name];
     const role = operatorId === null ? 'no role' : `staff of ${operatorId}`;
-    console.log(`  ${email.padEnd(24)}${password}  (${role})`);
+    console.log(`  ${email.padEnd(28)}${password}  (${role})`);
   }
   console.log('\nPress Ctrl-C to stop.\n');
 };

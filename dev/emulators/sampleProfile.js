@@ -29,7 +29,7 @@ const SAMPLE_PROFILE = {
       fadeOutS: 10,
       cctK: 3000,
     },
-    temp: {ntcEnabled: true, maxC: 85},
+    temp: {ntcEnabled: false, maxC: 85},
     insectDim: {enabled: false, limitC: 10, mode: 'startOnly'},
     daylightGate: {sensor: true, timers: true, pst: false, idle: true},
     pst: {

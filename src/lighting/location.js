@@ -32,7 +32,7 @@ export const formatDistance = (metres) => {
   return `${(metres / 1000).toFixed(metres < 100000 ? 1 : 0)} km`;
 };
 
-export const isFixFresh = (fix, now) =>
+const isFixFresh = (fix, now) =>
   fix !== null && now - fix.timestamp <= MAX_FIX_AGE_MS;
 
 /**

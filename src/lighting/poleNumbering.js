@@ -1,4 +1,4 @@
-export const MAX_STREET_NAME_LENGTH = 50;
+const MAX_STREET_NAME_LENGTH = 50;
 export const POLE_NUMBER_RANGE = {min: 1, max: 9999};
 export const POLE_STEP_RANGE = {min: -20, max: 20};
 

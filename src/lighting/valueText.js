@@ -1,7 +1,7 @@
 import moment from 'moment';
 import {ALL_WEEKDAYS, isValidDate} from './configSchema';
 
-export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 const COLOUR_NAMES = [
   {belowK: 2700, name: 'extra-warm white'},

@@ -1,4 +1,4 @@
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_KEY = 'formatVersion';
 const CORRUPT_KEY_PREFIX = 'corrupt/';

@@ -22,7 +22,7 @@ const Button = ({
   style,
 }) => {
   const colors = useColors();
-  const {color, background} = VARIANTS[variant];
+  const {color, background} = VARIANTS[isDisabled ? 'secondary' : variant];
   return (
     <Touchable
       aria-label={title}

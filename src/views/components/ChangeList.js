@@ -23,10 +23,12 @@ const ChangeList = ({changes}) => (
           <AppText color="textSecondary" style={styles.value}>
             {before}
           </AppText>
-          <Icon name="arrow-right" size={18} color="textSecondary" />
-          <AppText variant="value" style={styles.value}>
-            {after}
-          </AppText>
+          <View style={styles.newValue}>
+            <Icon name="arrow-right" size={18} color="textSecondary" />
+            <AppText variant="value" style={styles.value}>
+              {after}
+            </AppText>
+          </View>
         </View>
       </View>
     ))}
@@ -40,6 +42,12 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.sm,
+  },
+  newValue: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
   },
   value: {flexShrink: 1},
 });

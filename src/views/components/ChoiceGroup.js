@@ -53,10 +53,10 @@ const ChoiceGroup = ({label, options, value, isMultiple, onSelect}) => {
 };
 
 const useStyles = createStyleHook((colors) => ({
-  group: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
+  group: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs},
   option: {
     flexGrow: 1,
-    minWidth: 40,
+    minWidth: 42,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,

@@ -13,7 +13,7 @@ const Footer = ({isPlain = false, children}) => {
       style={[
         styles.footer,
         !isPlain && styles.raised,
-        {paddingBottom: spacing.md + bottomInset},
+        {paddingBottom: Math.max(spacing.md, bottomInset)},
       ]}
     >
       {children}

@@ -10,7 +10,7 @@ import Touchable from './Touchable';
 
 /**
  * `badge` holds a Badge's props. `accessory` is a separate control at the end
- * of the row. A pressable row with neither shows a chevron.
+ * of the row, which moves the badge below the title. A pressable row with neither shows a chevron.
  */
 const ListRow = ({
   icon,
@@ -32,13 +32,20 @@ const ListRow = ({
         <AppText variant="label" numberOfLines={2}>
           {title}
         </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
+        <View style={styles.details}>
+          {subtitle ? (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              style={styles.subtitle}
+            >
+              {subtitle}
+            </AppText>
+          ) : null}
+          {badge && accessory && <Badge {...badge} />}
+        </View>
       </View>
-      {badge && <Badge {...badge} />}
+      {badge && !accessory && <Badge {...badge} />}
       {onPress && !badge && !accessory && (
         <Icon name="chevron-right" color="textSecondary" />
       )}
@@ -82,6 +89,14 @@ const useStyles = createStyleHook((colors) => ({
   },
   bodyBeforeAccessory: {paddingRight: 0},
   texts: {flex: 1, gap: 2},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  subtitle: {flexShrink: 1},
 }));
 
 export default ListRow;

@@ -1,12 +1,12 @@
 import {useMemo} from 'react';
 
 import {listConfigChanges} from '../../lighting/configChanges';
-import LocationPrompt from '../config/LocationPrompt';
-import WarningList from '../config/WarningList';
-import {useWarningCheck} from '../config/useWarningCheck';
-import Banner from './Banner';
-import ChangeList from './ChangeList';
-import SectionTitle from './SectionTitle';
+import Banner from '../components/Banner';
+import ChangeList from '../components/ChangeList';
+import SectionTitle from '../components/SectionTitle';
+import LocationPrompt from './LocationPrompt';
+import WarningList from './WarningList';
+import {useWarningCheck} from './useWarningCheck';
 
 /**
  * What writing `adaptation` (the result of `adaptProfile`) does to a `device`

@@ -2,7 +2,6 @@ import {useCallback, useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {getDeviceId} from '../../controller/controllerCode';
-import {cancelConnection} from '../../redux/actions/connectionActions';
 import {connectWithLocationCheck} from '../../redux/actions/locationActions';
 import {describeError} from '../../redux/errorText';
 import {
@@ -18,6 +17,8 @@ import LampIllustration from '../components/LampIllustration';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
 import StepList from '../components/StepList';
+import RetryFooter from './RetryFooter';
+import {useConnectOnMount} from './useConnectOnMount';
 import {showDevice} from './useOpenDevice';
 import {useRecoveryAction} from './useRecoveryAction';
 
@@ -55,13 +56,7 @@ const ConnectingScreen = ({navigation, route}) => {
   const connect = useCallback(() => {
     dispatch(connectWithLocationCheck({serial, key: labelKey}));
   }, [dispatch, serial, labelKey]);
-
-  useEffect(() => {
-    connect();
-    return navigation.addListener('beforeRemove', () =>
-      dispatch(cancelConnection()),
-    );
-  }, [connect, dispatch, navigation]);
+  useConnectOnMount(connect);
 
   useEffect(() => {
     if (phase === 'connected') {
@@ -118,14 +113,7 @@ const ConnectingScreen = ({navigation, route}) => {
           />
         ) : null}
       </Content>
-      <Footer>
-        {recoveryAction && <Button {...recoveryAction} />}
-        <Button
-          title="Try again"
-          variant={recoveryAction ? 'secondary' : 'primary'}
-          onPress={connect}
-        />
-      </Footer>
+      <RetryFooter recoveryAction={recoveryAction} onRetry={connect} />
     </Screen>
   );
 };

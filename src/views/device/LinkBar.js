@@ -80,6 +80,8 @@ const useStyles = createStyleHook((colors) => ({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.accent,
     backgroundColor: colors.warningBackground,
   },
   texts: {flex: 1},

@@ -3,12 +3,11 @@ import {useSelector} from 'react-redux';
 import {describeError} from '../../redux/errorText';
 import {selectConnectedDevice} from '../../redux/reducers/connectionReducer';
 import {selectNearbyErrorCode} from '../../redux/reducers/nearbyReducer';
-import Button from '../components/Button';
 import Content from '../components/Content';
-import Footer from '../components/Footer';
 import Header from '../components/Header';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
+import RetryFooter from '../device/RetryFooter';
 import {useRecoveryAction} from '../device/useRecoveryAction';
 import NearbyList from './NearbyList';
 import {useNearbySearch} from './useNearbySearch';
@@ -42,14 +41,10 @@ const NearbyScreen = () => {
               message={advice}
             />
           </Content>
-          <Footer>
-            {recoveryAction && <Button {...recoveryAction} />}
-            <Button
-              title="Try again"
-              variant={recoveryAction ? 'secondary' : 'primary'}
-              onPress={restartSearch}
-            />
-          </Footer>
+          <RetryFooter
+            recoveryAction={recoveryAction}
+            onRetry={restartSearch}
+          />
         </>
       )}
     </Screen>

@@ -15,7 +15,7 @@ import {
   selectIsWriting,
 } from '../../redux/reducers/connectionReducer';
 import {getDeviceLocation} from '../../redux/reducers/deviceReducer';
-import AdaptationPreview from '../components/AdaptationPreview';
+import AdaptationPreview from '../config/AdaptationPreview';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import ConfirmSheet from '../components/ConfirmSheet';

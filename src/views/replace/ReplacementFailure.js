@@ -1,10 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 
 import {describePoleError, isKeyError} from '../../redux/poleErrorText';
-import Button from '../components/Button';
 import Content from '../components/Content';
-import Footer from '../components/Footer';
 import StateView from '../components/StateView';
+import RetryFooter from '../device/RetryFooter';
 import {useRecoveryAction} from '../device/useRecoveryAction';
 
 /** The body and footer after a failed connection or write. */
@@ -25,14 +24,7 @@ const ReplacementFailure = ({errorCode, isWriteFailure, onRetry}) => {
           message={isWriteFailure ? `${title}. ${advice}` : advice}
         />
       </Content>
-      <Footer>
-        {recoveryAction && <Button {...recoveryAction} />}
-        <Button
-          title="Try again"
-          variant={recoveryAction ? 'secondary' : 'primary'}
-          onPress={onRetry}
-        />
-      </Footer>
+      <RetryFooter recoveryAction={recoveryAction} onRetry={onRetry} />
     </>
   );
 };

@@ -11,7 +11,7 @@ import {
   hasCustomName,
   selectDeviceById,
 } from '../../redux/reducers/deviceReducer';
-import AdaptationPreview from '../components/AdaptationPreview';
+import AdaptationPreview from '../config/AdaptationPreview';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import Content from '../components/Content';

@@ -2,10 +2,7 @@ import {useCallback, useEffect, useEffectEvent, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {getDeviceId} from '../../controller/controllerCode';
-import {
-  cancelConnection,
-  connectDevice,
-} from '../../redux/actions/connectionActions';
+import {connectDevice} from '../../redux/actions/connectionActions';
 import {replaceController} from '../../redux/actions/replacementActions';
 import {
   selectConnection,
@@ -17,6 +14,7 @@ import Header from '../components/Header';
 import LeaveWarning from '../components/LeaveWarning';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
+import {useConnectOnMount} from '../device/useConnectOnMount';
 import {useOpenDevice} from '../device/useOpenDevice';
 import ReplacementFailure from './ReplacementFailure';
 import ReplacementReview from './ReplacementReview';
@@ -32,7 +30,7 @@ const selectLinkErrorCode = (state, deviceId) => {
   return errorCodesByPhase[selectConnectionPhase(state, deviceId)] ?? null;
 };
 
-const ReplacementReviewScreen = ({navigation, route}) => {
+const ReplacementReviewScreen = ({route}) => {
   const {oldDeviceId, source, serial, labelKey} = route.params;
   const newDeviceId = getDeviceId(serial);
   const dispatch = useDispatch();
@@ -50,13 +48,7 @@ const ReplacementReviewScreen = ({navigation, route}) => {
     setWrite({phase: 'idle'});
     dispatch(connectDevice({serial, key: labelKey}));
   }, [dispatch, serial, labelKey]);
-
-  useEffect(() => {
-    connect();
-    return navigation.addListener('beforeRemove', () =>
-      dispatch(cancelConnection()),
-    );
-  }, [connect, dispatch, navigation]);
+  useConnectOnMount(connect);
 
   // In an effect, so that the LeaveWarning is inactive by then.
   const openNewDevice = useEffectEvent(() => openDevice({serial}));

@@ -8,7 +8,7 @@ import ChoiceGroup from '../../components/ChoiceGroup';
 import FieldError from '../../components/FieldError';
 
 // On a narrower window seven options do not fit, and the weekend gets its own row.
-const SINGLE_ROW_MIN_WIDTH = 380;
+const SINGLE_ROW_MIN_WIDTH = 384;
 
 const OPTIONS = ALL_WEEKDAYS.map((weekday) => ({
   value: weekday,
