@@ -14,8 +14,18 @@ import StartupGate from './src/views/app/StartupGate';
 import StorageAlert from './src/views/app/StorageAlert';
 import OverlayHost from './src/views/components/OverlayHost';
 
+// Android remounts the app when it recreates its activity, for example for a new
+// text size. The store owns the Bluetooth link, so it must outlive that.
+const storesByServices = new WeakMap();
+
+const getStore = (services) => {
+  if (!storesByServices.has(services)) {
+    storesByServices.set(services, createAppStore(services));
+  }
+  return storesByServices.get(services);
+};
+
 const App = ({services}) => {
-  const [store] = useState(() => createAppStore(services));
   const [viewServices] = useState({
     ...services.components,
     clock: services.clock,
@@ -23,7 +33,7 @@ const App = ({services}) => {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <Provider store={store}>
+        <Provider store={getStore(services)}>
           <ServicesContext value={viewServices}>
             <ThemeProvider>
               <StatusBar barStyle="light-content" />

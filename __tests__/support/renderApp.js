@@ -36,5 +36,6 @@ export const restartApp = async (services) => {
   await advanceTime(100);
   screen.unmount();
   services.bleManager.dropLinks();
-  await renderApp(services);
+  // A new process builds a new services object, and with it a new store.
+  await renderApp({...services});
 };

@@ -42,3 +42,13 @@ test("Android's back button returns from a scanned device to the list", async ()
 
   expect(screen.getByRole('button', {name: 'Scan QR'})).toBeOnTheScreen();
 });
+
+test("Android's back button closes the device search", async () => {
+  await renderApp();
+  await press('Add demo');
+  await press('Search');
+
+  await pressBackButton();
+
+  expect(screen.getByRole('button', {name: 'Search'})).toBeOnTheScreen();
+});

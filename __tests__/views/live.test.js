@@ -21,6 +21,12 @@ const countRequests = ({bleManager}, {group, command}) =>
     (request) => request.group === group && request.command === command,
   ).length;
 
+const submitText = async (label, text) => {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEvent(screen.getByLabelText(label), 'submitEditing');
+  await advanceTime(0);
+};
+
 const expectOutput = async (outputPct) => {
   await advanceTime(2500);
   expect(screen.getByLabelText(`Output ${outputPct} %`)).toBeOnTheScreen();
@@ -31,8 +37,12 @@ afterEach(() => setAppState('active'));
 test('the lamp follows the brightness slider during a drag', async () => {
   await openLive();
 
-  fireEvent(screen.getByLabelText('Brightness'), 'slidingStart', 100);
-  fireEvent(screen.getByLabelText('Brightness'), 'valueChange', 37);
+  const slider = screen.getByTestId('Brightness slider', {
+    includeHiddenElements: true,
+  });
+
+  fireEvent(slider, 'slidingStart', 100);
+  fireEvent(slider, 'valueChange', 37);
 
   await expectOutput(37);
 });
@@ -40,16 +50,16 @@ test('the lamp follows the brightness slider during a drag', async () => {
 test('a typed colour temperature reaches the lamp', async () => {
   await openLive();
 
-  await enterText('Colour temperature in K', ' 2700 ');
+  await submitText('Colour temperature in K', ' 2700 ');
   await advanceTime(2500);
 
   expect(screen.getByText('2700 K · warm white')).toBeOnTheScreen();
 });
 
-test('a typed brightness is not sent while its field has focus', async () => {
+test('a typed brightness is not sent unless it is submitted', async () => {
   const services = await openLive();
 
-  fireEvent.changeText(screen.getByLabelText('Brightness in %'), '1');
+  await enterText('Brightness in %', '0');
   await advanceTime(500);
 
   expect(countRequests(services, COMMANDS.override)).toBe(0);
@@ -58,7 +68,7 @@ test('a typed brightness is not sent while its field has focus', async () => {
 test('an emptied brightness field is an error, not 0 %', async () => {
   await openLive();
 
-  await enterText('Brightness in %', '');
+  await submitText('Brightness in %', '');
 
   expect(screen.getByText('Enter 0 to 100 %')).toBeOnTheScreen();
   await expectOutput(100);
@@ -114,4 +124,16 @@ test('Identify sends the blink command', async () => {
   await press('Identify');
 
   expect(countRequests(services, COMMANDS.identify)).toBe(1);
+});
+
+test('a screen reader adjusts the brightness in steps of 5 %', async () => {
+  await openLive();
+
+  fireEvent(
+    screen.getByRole('adjustable', {name: 'Brightness'}),
+    'accessibilityAction',
+    {nativeEvent: {actionName: 'decrement'}},
+  );
+
+  await expectOutput(95);
 });

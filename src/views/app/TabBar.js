@@ -4,6 +4,7 @@ import {MAX_BAR_FONT_SCALE, radius, spacing} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
+import TabList from '../components/TabList';
 import Touchable from '../components/Touchable';
 import ConnectionBar from './ConnectionBar';
 
@@ -19,7 +20,7 @@ const TabBar = ({state, navigation, insets}) => {
   return (
     <View>
       <ConnectionBar />
-      <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+      <TabList style={[styles.bar, {paddingBottom: insets.bottom}]}>
         {state.routes.map(({key, name}, index) => {
           const isSelected = index === state.index;
           const color = isSelected ? 'text' : 'textSecondary';
@@ -45,7 +46,7 @@ const TabBar = ({state, navigation, insets}) => {
             </Touchable>
           );
         })}
-      </View>
+      </TabList>
     </View>
   );
 };

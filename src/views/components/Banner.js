@@ -5,12 +5,14 @@ import {TONES, createStyleHook, useColors} from '../../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {useAnnouncement} from './useAnnouncement';
 
 /** An inline message. `actions` is a list of `{title, onPress}`. */
 const Banner = ({tone = 'warning', icon, title, message, actions = []}) => {
   const styles = useStyles();
   const colors = useColors();
   const {color, background, icon: toneIcon} = TONES[tone];
+  useAnnouncement(tone === 'neutral' ? null : (title ?? message));
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}]}>
       <View accessible role="alert" aria-live="polite" style={styles.summary}>

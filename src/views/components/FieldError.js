@@ -3,9 +3,11 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../assets/metrics';
 import AppText from './AppText';
 import Icon from './Icon';
+import {useAnnouncement} from './useAnnouncement';
 
-const FieldError = ({message}) =>
-  message ? (
+const FieldError = ({message}) => {
+  useAnnouncement(message);
+  return message ? (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
       <Icon name="alert-circle" size={18} color="error" />
       <AppText variant="secondary" color="error" style={styles.message}>
@@ -13,6 +15,7 @@ const FieldError = ({message}) =>
       </AppText>
     </View>
   ) : null;
+};
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: spacing.xs, paddingTop: spacing.xs},

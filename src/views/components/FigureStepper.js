@@ -54,9 +54,9 @@ const FigureStepper = ({
         onPress={() => onStep(1)}
       />
     </View>
-    <Hint aria-live="polite" style={styles.caption}>
-      {caption}
-    </Hint>
+    <View aria-live="polite">
+      <Hint style={styles.caption}>{caption}</Hint>
+    </View>
     <FieldError message={error} />
   </View>
 );

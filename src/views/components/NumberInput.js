@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Platform, TextInput, View} from 'react-native';
+import {Platform, TextInput, View, useWindowDimensions} from 'react-native';
 
 import {
   MAX_BAR_FONT_SCALE,
@@ -18,6 +18,10 @@ export const SIGNED_KEYBOARD_TYPE = Platform.select({
   default: 'numeric',
 });
 
+const INPUT_WIDTH = 60;
+
+const readValue = (text) => parseNumberInput(text) ?? text;
+
 /**
  * A number with its unit. `onChange` receives the number, or the text if that
  * is not a number, so that an empty field is never read as 0.
@@ -29,14 +33,24 @@ const NumberInput = ({
   isSigned,
   isInvalid,
   onChange,
-  onEditingEnd,
+  onSubmit,
+  onBlur,
 }) => {
   const styles = useStyles();
-  // Keeps "2," on screen while the value is already 2.
+  const fontScale = Math.min(
+    useWindowDimensions().fontScale,
+    MAX_BAR_FONT_SCALE,
+  );
+  // Keeps "2," on screen while the value is already 2. It also covers the one
+  // render by which `value` lags inside a Sheet.
   const [typedText, setTypedText] = useState(null);
-  const readValue = (text) => parseNumberInput(text) ?? text;
-  const isTypedTextCurrent =
-    typedText !== null && readValue(typedText) === value;
+  const [previousValue, setPreviousValue] = useState(value);
+  if (!Object.is(value, previousValue)) {
+    setPreviousValue(value);
+    if (typedText !== null && readValue(typedText) !== value) {
+      setTypedText(null);
+    }
+  }
 
   const handleChangeText = (text) => {
     setTypedText(text);
@@ -45,22 +59,27 @@ const NumberInput = ({
 
   const handleBlur = () => {
     setTypedText(null);
-    onEditingEnd?.();
+    onBlur?.();
   };
 
   return (
     <View style={[styles.box, isInvalid && styles.invalidBox]}>
       <TextInput
         aria-label={unit ? `${label} in ${unit}` : label}
-        value={isTypedTextCurrent ? typedText : String(value)}
+        value={typedText ?? String(value)}
         onChangeText={handleChangeText}
+        onSubmitEditing={onSubmit}
         onBlur={handleBlur}
         keyboardType={isSigned ? SIGNED_KEYBOARD_TYPE : 'decimal-pad'}
         returnKeyType="done"
         maxLength={8}
         selectTextOnFocus
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={[styles.input, unit && styles.inputBeforeUnit]}
+        style={[
+          styles.input,
+          unit && styles.inputBeforeUnit,
+          {width: INPUT_WIDTH * fontScale},
+        ]}
       />
       {unit ? (
         <AppText
@@ -88,7 +107,6 @@ const useStyles = createStyleHook((colors) => ({
   invalidBox: {borderColor: colors.error},
   input: {
     ...typography.value,
-    width: 60,
     minHeight: TOUCH_TARGET_SIZE - 2,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.control,

@@ -11,19 +11,31 @@ const OverlayHost = ({children}) => {
   const [elementsById, setElementsById] = useState({});
 
   const setOverlay = useCallback((id, element) => {
-    setElementsById(({[id]: previousElement, ...otherElements}) =>
-      element === null ? otherElements : {...otherElements, [id]: element},
-    );
+    setElementsById((elements) => {
+      const {[id]: previousElement, ...otherElements} = elements;
+      // Replacing an element keeps its position in the stack.
+      return element === null ? otherElements : {...elements, [id]: element};
+    });
   }, []);
 
   const overlays = Object.entries(elementsById);
   return (
     <OverlayContext value={setOverlay}>
-      <View aria-hidden={overlays.length > 0} style={styles.content}>
+      {/* A flattened view would remount its native children when it is hidden. */}
+      <View
+        collapsable={false}
+        aria-hidden={overlays.length > 0}
+        style={styles.content}
+      >
         {children}
       </View>
-      {overlays.map(([id, element]) => (
-        <View key={id} style={StyleSheet.absoluteFill}>
+      {overlays.map(([id, element], index) => (
+        <View
+          key={id}
+          collapsable={false}
+          aria-hidden={index < overlays.length - 1}
+          style={StyleSheet.absoluteFill}
+        >
           {element}
         </View>
       ))}

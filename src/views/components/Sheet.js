@@ -1,4 +1,5 @@
 import {useContext, useId, useLayoutEffect} from 'react';
+import {Keyboard} from 'react-native';
 
 import {OverlayContext} from './OverlayHost';
 import SheetPanel from './SheetPanel';
@@ -11,6 +12,10 @@ const Sheet = (panelProps) => {
   const setOverlay = useContext(OverlayContext);
   const id = useId();
 
+  // The panel makes room only for a keyboard that opens after it.
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   useLayoutEffect(() => {
     setOverlay(id, <SheetPanel {...panelProps} />);
   });

@@ -10,12 +10,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radius, spacing} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
 import AppText from './AppText';
+import {useAnnouncement} from './useAnnouncement';
 import {useBackButton} from './useBackButton';
 
-const SheetPanel = ({title, message, onClose, children}) => {
+/** With `hasUnsavedText`, a stray touch beside the sheet does not close it. */
+const SheetPanel = ({title, message, hasUnsavedText, onClose, children}) => {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   useBackButton(onClose);
+  useAnnouncement(title);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -23,15 +26,11 @@ const SheetPanel = ({title, message, onClose, children}) => {
     >
       <Pressable
         aria-hidden
+        disabled={hasUnsavedText}
         onPress={() => onClose()}
         style={StyleSheet.absoluteFill}
       />
-      <View
-        role="dialog"
-        aria-modal
-        onAccessibilityEscape={onClose}
-        style={styles.panel}
-      >
+      <View role="dialog" onAccessibilityEscape={onClose} style={styles.panel}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[

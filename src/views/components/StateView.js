@@ -4,6 +4,7 @@ import {spacing} from '../../assets/metrics';
 import {useColors} from '../../assets/theme';
 import AppText from './AppText';
 import RoundIcon from './RoundIcon';
+import {useAnnouncement} from './useAnnouncement';
 
 /**
  * An empty, loading, denied or failed state, centred in a Content or a list.
@@ -11,6 +12,7 @@ import RoundIcon from './RoundIcon';
  */
 const StateView = ({icon, tone, illustration, isLoading, title, message}) => {
   const colors = useColors();
+  useAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.container}>
       {illustration}

@@ -30,14 +30,17 @@ const TextPromptSheet = ({
     }
   };
 
-  // A stray touch beside the sheet must not discard typed text.
-  const handleClose = () => text === initialText && onCancel();
-
   return (
-    <Sheet title={title} message={message} onClose={handleClose}>
+    <Sheet
+      title={title}
+      message={message}
+      hasUnsavedText={text !== initialText}
+      onClose={onCancel}
+    >
       <TextField
         label={label}
-        value={text}
+        // Uncontrolled, because a Sheet's children get props a render late.
+        defaultValue={initialText}
         error={error}
         autoFocus
         selectTextOnFocus

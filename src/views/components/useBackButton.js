@@ -1,19 +1,20 @@
-import {useEffect} from 'react';
+import {useEffect, useEffectEvent} from 'react';
 import {BackHandler, Platform} from 'react-native';
 
-/** Makes Android's back button call `onPress` instead of leaving the screen. */
-export const useBackButton = (onPress) => {
+/** While `isEnabled`, Android's back button calls `onPress` and nothing else. */
+export const useBackButton = (onPress, isEnabled = true) => {
+  // The newest subscriber is called first, so a render must not subscribe again.
+  const handlePress = useEffectEvent(() => {
+    onPress();
+    return true;
+  });
   useEffect(() => {
-    if (Platform.OS !== 'android') {
+    if (Platform.OS !== 'android' || !isEnabled) {
       return;
     }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onPress();
-        return true;
-      },
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () =>
+      handlePress(),
     );
     return () => subscription.remove();
-  }, [onPress]);
+  }, [isEnabled]);
 };

@@ -1,14 +1,13 @@
-import {View} from 'react-native';
-
 import {MAX_BAR_FONT_SCALE, TOUCH_TARGET_SIZE} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
 import AppText from '../components/AppText';
+import TabList from '../components/TabList';
 import Touchable from '../components/Touchable';
 
 const DeviceTabBar = ({tabs, selectedTab, onSelect}) => {
   const styles = useStyles();
   return (
-    <View role="tablist" style={styles.bar}>
+    <TabList style={styles.bar}>
       {tabs.map((tab) => (
         <Touchable
           key={tab}
@@ -27,7 +26,7 @@ const DeviceTabBar = ({tabs, selectedTab, onSelect}) => {
           </AppText>
         </Touchable>
       ))}
-    </View>
+    </TabList>
   );
 };
 

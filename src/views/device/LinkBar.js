@@ -14,6 +14,7 @@ import AppText from '../components/AppText';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
 import {formatRecentTime} from '../components/timeText';
+import {useAnnouncement} from '../components/useAnnouncement';
 import {useNow} from '../components/useNow';
 
 const BUTTON_TITLES = {
@@ -31,10 +32,6 @@ const LinkBar = ({device}) => {
   const now = useNow();
   const phase = useSelector((state) => selectConnectionPhase(state, device.id));
   const errorCode = useSelector((state) => selectConnection(state).errorCode);
-  if (phase === 'connected') {
-    return null;
-  }
-
   const isConnecting = phase === 'connecting';
   const title = {
     idle: 'Not connected',
@@ -42,6 +39,11 @@ const LinkBar = ({device}) => {
     lost: 'Connection lost',
     failed: describeError(errorCode).title,
   }[phase];
+  useAnnouncement(title);
+  if (phase === 'connected') {
+    return null;
+  }
+
   const handlePress = () =>
     dispatch(
       isConnecting

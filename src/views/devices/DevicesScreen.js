@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -17,6 +18,7 @@ import Header from '../components/Header';
 import LampIllustration from '../components/LampIllustration';
 import Screen from '../components/Screen';
 import StateView from '../components/StateView';
+import {useBackButton} from '../components/useBackButton';
 import DeviceList from './DeviceList';
 import DevicesMenu from './DevicesMenu';
 import SearchBar from './SearchBar';
@@ -31,6 +33,8 @@ const DevicesScreen = ({navigation}) => {
   const [query, setQuery] = useState(null);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isSearching = hasDevices && query !== null;
+  const isFocused = useIsFocused();
+  useBackButton(() => setQuery(null), isSearching && isFocused);
 
   const headerActions = [
     hasDevices && {

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
@@ -26,6 +27,7 @@ const getRangeError = (value, {min, max}, unit) =>
 
 const LiveControls = ({device, hasColour}) => {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const cctRange = getCctRange(device);
   const override = useSelector(selectOverride);
   // Until the user takes over, the sliders follow the lamp.
@@ -39,7 +41,7 @@ const LiveControls = ({device, hasColour}) => {
     ),
   );
   const [fadeS, setFadeS] = useState(1);
-  // A typed value is sent when its field is left: "100" passes through "1".
+  // A typed value is sent when it is submitted: "100" passes through "1".
   const [typed, setTyped] = useState({});
 
   const errors = {
@@ -50,7 +52,8 @@ const LiveControls = ({device, hasColour}) => {
 
   const sendOverride = (changes) => {
     setTyped({});
-    if (errors.fadeS === null) {
+    // A touch that ends after the screen was left must not take the lamp again.
+    if (errors.fadeS === null && navigation.isFocused()) {
       dispatch(setOverride({level, cctK, fadeS, ...changes}));
     }
   };
@@ -59,7 +62,8 @@ const LiveControls = ({device, hasColour}) => {
     value: typed[name] ?? value,
     error: errors[name],
     onType: (typedValue) => setTyped({[name]: typedValue}),
-    onTypingEnd: () => {
+    onBlur: () => setTyped({}),
+    onSubmit: () => {
       if (typed[name] !== undefined && errors[name] === null) {
         sendOverride({[name]: Math.round(typed[name])});
       }
