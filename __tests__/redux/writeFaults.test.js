@@ -10,7 +10,7 @@ import {
 } from '../../src/redux/actions/configActions';
 import {disconnectDevice} from '../../src/redux/actions/connectionActions';
 import {setDeviceLocation} from '../../src/redux/actions/locationActions';
-import {writeEdits} from '../../src/redux/actions/writeActions';
+import {writeEdits} from '../../src/redux/actions/draftActions';
 import {
   selectEditedConfig,
   selectHasDraftConflict,

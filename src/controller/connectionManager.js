@@ -1,12 +1,11 @@
 import {rejectOnAbort, waitForDelay} from './cancellation';
 import {createConnection} from './connection';
-import {ControllerError} from './controllerError';
+import {ControllerError, isLinkErrorCode} from './controllerError';
 import {runHandshake} from './handshake';
 import {createSmpClient} from './smpClient';
 
 const CONNECT_TIMEOUT_MS = 15000;
 const RECONNECT_DELAY_MS = 500;
-const TRANSIENT_ERROR_CODES = ['disconnected', 'timeout', 'malformedReply'];
 
 const ignoreEvent = () => {};
 
@@ -54,7 +53,7 @@ export const createConnectionManager = ({clock}) => {
       try {
         return await openLink(parameters, signal);
       } catch (error) {
-        if (!TRANSIENT_ERROR_CODES.includes(error.code)) {
+        if (!isLinkErrorCode(error.code)) {
           throw error;
         }
         await waitForDelay(RECONNECT_DELAY_MS, signal);

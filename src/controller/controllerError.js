@@ -12,3 +12,8 @@ export class ControllerError extends Error {
     this.rc = rc;
   }
 }
+
+const LINK_ERROR_CODES = ['disconnected', 'timeout', 'malformedReply'];
+
+/** True if a request got no usable reply, so it may still have been applied. */
+export const isLinkErrorCode = (code) => LINK_ERROR_CODES.includes(code);

@@ -1,16 +1,19 @@
 import {
   selectCachedConfig,
+  selectDraft,
   selectEditedConfig,
+  selectHasDraftConflict,
 } from '../reducers/configReducer';
-import {selectDeviceById} from '../reducers/deviceReducer';
+import {getDeviceLocation, selectDeviceById} from '../reducers/deviceReducer';
+import {selectWritableConfig} from '../reducers/draftSelectors';
 import {
   writeFailed,
   writeFailureCleared,
 } from '../reducers/writeFailureReducer';
-import {discardDraft, editConfig} from './configActions';
+import {discardDraft, editConfig, rebaseDraft} from './configActions';
 import {updateDevice} from './deviceActions';
-import {publishInstallation} from './installationActions';
-import {writeEdits} from './writeActions';
+import {publishInstallation, retractLocation} from './installationActions';
+import {reportWriteResult, writeConfig} from './writeActions';
 
 const updateDraft = (deviceId, getChanges) => (dispatch, getState) => {
   const config = selectEditedConfig(getState(), deviceId);
@@ -44,6 +47,9 @@ export const deleteTimer = (deviceId, timerIndex) =>
 export const adoptControllerLocation =
   (deviceId, location) =>
   async (dispatch, getState, {clock}) => {
+    const previousLocation = getDeviceLocation(
+      selectDeviceById(getState(), deviceId),
+    );
     await dispatch(
       updateDevice(deviceId, {
         lat: location?.lat ?? null,
@@ -52,7 +58,11 @@ export const adoptControllerLocation =
         isLocationUnwritten: false,
       }),
     );
-    await dispatch(publishInstallation(deviceId));
+    await dispatch(
+      location === null && previousLocation !== null
+        ? retractLocation(deviceId, previousLocation)
+        : publishInstallation(deviceId),
+    );
   };
 
 /** Drops the draft and an unwritten location. */
@@ -66,12 +76,30 @@ export const discardEdits = (deviceId) => (dispatch, getState) => {
   ]);
 };
 
-/** Runs `writeEdits` and keeps the cause of a failure. Resolves to `isSaved`. */
-export const submitEdits = (deviceId) => async (dispatch) => {
-  dispatch(writeFailureCleared(deviceId));
-  const {isSaved, errorCode} = await dispatch(writeEdits(deviceId));
-  if (!isSaved) {
-    dispatch(writeFailed({deviceId, errorCode}));
+const writeEditedConfig = (deviceId) => async (dispatch, getState) => {
+  const editedConfig = selectEditedConfig(getState(), deviceId);
+  const config = selectWritableConfig(getState(), deviceId);
+  const result = await dispatch(
+    writeConfig({deviceId, config, source: 'edit'}),
+  );
+  const draft = selectDraft(getState(), deviceId);
+  if (draft !== null) {
+    // Whatever this write left on the controller is no conflict with the edits.
+    const isComplete = result.isSaved && draft.config === editedConfig;
+    await dispatch(isComplete ? discardDraft(deviceId) : rebaseDraft(deviceId));
   }
-  return isSaved;
+  return result;
+};
+
+/** "Write to device": writes the edited config and reports the result. */
+export const writeEdits = (deviceId) => async (dispatch, getState) => {
+  dispatch(writeFailureCleared(deviceId));
+  const result = selectHasDraftConflict(getState(), deviceId)
+    ? {isSaved: false, errorCode: 'draftConflict'}
+    : await dispatch(writeEditedConfig(deviceId));
+  if (!result.isSaved) {
+    dispatch(writeFailed({deviceId, errorCode: result.errorCode}));
+  }
+  dispatch(reportWriteResult(result));
+  return result;
 };

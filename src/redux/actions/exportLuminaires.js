@@ -39,7 +39,13 @@ const createLuminaire = (device, fields) => ({
   location: device && getDeviceLocation(device),
   hasPhoto: Boolean(device?.photoUri),
   ...fields,
-  remarks: fields.remarks.filter(Boolean).map(endSentence),
+  remarks: [
+    ...fields.remarks,
+    device?.isLocationUnwritten &&
+      'The controller does not hold this position yet',
+  ]
+    .filter(Boolean)
+    .map(endSentence),
 });
 
 /** The present state. `config` is the one last read from the controller. */

@@ -1,5 +1,8 @@
 import {rejectOnAbort} from '../../controller/cancellation';
-import {ControllerError} from '../../controller/controllerError';
+import {
+  ControllerError,
+  isLinkErrorCode,
+} from '../../controller/controllerError';
 import {findUnfinishedUpdate} from '../../controller/firmware/imageActivation';
 import {markImageForTest} from '../../controller/firmware/imageCommands';
 import {uploadImage} from '../../controller/firmware/imageUpload';
@@ -26,7 +29,7 @@ import {
 } from './firmwareActions';
 import {loadImage} from './firmwareDownloadActions';
 import {loadFirmwareData} from './firmwareReleaseActions';
-import {isLinkError, runOnDevice} from './firmwareRestartActions';
+import {runOnDevice} from './firmwareRestartActions';
 import {describeUpdate} from './firmwareText';
 import {persist} from './storageActions';
 
@@ -92,7 +95,7 @@ const markImage =
         ),
       );
     } catch (error) {
-      if (!isLinkError(error)) {
+      if (!isLinkErrorCode(error.code)) {
         await dispatch(persist(pendingUpdates.remove(deviceId)));
         throw error;
       }

@@ -1,4 +1,7 @@
-import {ControllerError} from '../../controller/controllerError';
+import {
+  ControllerError,
+  isLinkErrorCode,
+} from '../../controller/controllerError';
 import {advanceActivation} from '../../controller/firmware/imageActivation';
 import {hasSunTimer} from '../../lighting/capabilities';
 import {getErrorCode} from '../errorText';
@@ -20,10 +23,6 @@ import {applySnapshot} from './snapshotActions';
 const RECONNECT_TIMEOUT_MS = 90000;
 // One follows the reset; the others recover from a link that dropped around it.
 const MAX_RECONNECT_COUNT = 3;
-const LINK_ERROR_CODES = ['disconnected', 'timeout', 'malformedReply'];
-
-/** True if the request got no usable reply, so it may still have been applied. */
-export const isLinkError = (error) => LINK_ERROR_CODES.includes(error.code);
 
 /** As `runExclusive`, but never on the link to another device. */
 export const runOnDevice =
@@ -68,7 +67,9 @@ export const activateImage = (deviceId, imageHash) => async (dispatch) => {
   for (let reconnectCount = 0; ; reconnectCount += 1) {
     const result = await dispatch(
       runOnDevice(deviceId, (client) => advanceActivation(client, imageHash)),
-    ).catch((error) => (isLinkError(error) ? null : Promise.reject(error)));
+    ).catch((error) =>
+      isLinkErrorCode(error.code) ? null : Promise.reject(error),
+    );
     if (result === 'confirmed' || result === 'inactive') {
       return {isInstalled: result === 'confirmed', hasRestarted};
     }

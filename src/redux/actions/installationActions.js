@@ -70,6 +70,23 @@ export const publishInstallation =
     dispatch(requestSync());
   };
 
+/** Takes a discarded `location` out of the user's own shared record. */
+export const retractLocation =
+  (deviceId, location) =>
+  async (dispatch, getState, {clock}) => {
+    await dispatch(loadRecords(INSTALLATIONS));
+    const installation = selectInstallation(getState(), deviceId);
+    if (installation?.isOwn && isSameLocation(installation, location)) {
+      const record = editRecord(
+        selectRecord(getState(), INSTALLATIONS.name, deviceId),
+        pickLocation(createEmptyFields(installation.serial)),
+        clock.now(),
+      );
+      await dispatch(storeRecords(INSTALLATIONS, {[deviceId]: record}));
+      dispatch(requestSync());
+    }
+  };
+
 /**
  * Drops this phone's copy of a removed device's record. The shared record is
  * deleted only if `shouldDeleteSharedRecord` is set and the user owns it.

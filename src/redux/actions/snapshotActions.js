@@ -1,6 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import {getDeviceId} from '../../controller/controllerCode';
+import {needsStartTimersCommand} from '../../lighting/capabilities';
 import {DEMO_SERIAL} from '../../simulator/demoDevice';
 import {
   selectConnectedDeviceId,
@@ -32,9 +33,12 @@ export const applySnapshot =
   (dispatch, getState, {clock}) => {
     const deviceId = getDeviceId(serial);
     const device = selectDeviceById(getState(), deviceId);
+    const isStartCommandIrrelevant =
+      config !== null && !needsStartTimersCommand(config, info.firmware);
     const changes = {
       ...info,
       ...getLocationChanges(device, location, clock.now()),
+      ...(isStartCommandIrrelevant && {isStartTimersPending: false}),
       lastConnectedAt: clock.now(),
     };
     dispatch(statusReceived(status));

@@ -24,8 +24,11 @@ const copyInstallationToDevice =
     const shouldCopyName =
       current.name !== device.name &&
       (!hasCustomName(device) || device.name === previous?.name);
-    const shouldCopyLocation =
+    const isNewLocation =
       current.lat !== null &&
+      (previous === null || !isSameLocation(previous, current));
+    const shouldCopyLocation =
+      isNewLocation &&
       !isSameLocation(current, device) &&
       (device.lat === null ||
         (previous !== null && isSameLocation(previous, device)));
@@ -33,7 +36,11 @@ const copyInstallationToDevice =
       await dispatch(
         updateDevice(deviceId, {
           ...(shouldCopyName && {name: current.name}),
-          ...(shouldCopyLocation && pickLocation(current)),
+          // The next read of the controller clears the flag if it has this location.
+          ...(shouldCopyLocation && {
+            ...pickLocation(current),
+            isLocationUnwritten: true,
+          }),
         }),
       );
     }

@@ -1,27 +1,22 @@
 import isEqual from 'fast-deep-equal';
 
 import {needsStartTimersCommand} from '../../lighting/capabilities';
-import {repairHiddenValues} from '../../lighting/configRepair';
 import {validateConfig} from '../../lighting/configValidation';
 import {explainError, getErrorCode} from '../errorText';
-import {
-  selectControllerConfig,
-  selectDraft,
-  selectEditedConfig,
-  selectHasDraftConflict,
-} from '../reducers/configReducer';
+import {selectControllerConfig, selectDraft} from '../reducers/configReducer';
 import {
   clockSynced,
   overrideChanged,
   selectIsConnected,
   selectIsWriting,
   selectNeedsAppUpdate,
+  selectOverride,
   writeEnded,
   writeStarted,
 } from '../reducers/connectionReducer';
 import {getDeviceLocation, selectDeviceById} from '../reducers/deviceReducer';
 import {showNotice} from '../reducers/noticeReducer';
-import {cacheConfig, discardDraft, rebaseDraft} from './configActions';
+import {cacheConfig, discardDraft} from './configActions';
 import {updateDevice} from './deviceActions';
 import {recordWrite} from './historyActions';
 import {refreshSnapshot} from './snapshotActions';
@@ -49,11 +44,14 @@ const findWriteObstacle = (state, deviceId, config) => {
 };
 
 const storeVerifiedWrite =
-  (deviceId, {config, location, startTimers}) =>
+  (deviceId, {config, location, startTimers, endedOverride}) =>
   (dispatch, getState) => {
     const device = selectDeviceById(getState(), deviceId);
     dispatch(clockSynced());
-    dispatch(overrideChanged(null));
+    // An override requested during the write may have arrived after it.
+    if (selectOverride(getState()) === endedOverride) {
+      dispatch(overrideChanged(null));
+    }
     const isDraftWritten = isEqual(
       selectDraft(getState(), deviceId)?.config,
       config,
@@ -89,6 +87,7 @@ export const writeConfig =
     const device = selectDeviceById(getState(), deviceId);
     const location = getDeviceLocation(device);
     const before = selectControllerConfig(getState(), deviceId);
+    const endedOverride = selectOverride(getState());
     dispatch(writeStarted());
     if (needsStartTimersCommand(config, device.firmware)) {
       // Stored first: if the link drops after the controller has taken the
@@ -103,7 +102,12 @@ export const writeConfig =
     const isSaved = errorCode === null;
     await dispatch(
       isSaved
-        ? storeVerifiedWrite(deviceId, {config, location, startTimers})
+        ? storeVerifiedWrite(deviceId, {
+            config,
+            location,
+            startTimers,
+            endedOverride,
+          })
         : // The controller may now hold either config.
           refreshSnapshot(),
     );
@@ -155,28 +159,3 @@ export const reportWriteResult =
       haptics.signalFailure();
     }
   };
-
-const writeEditedConfig = (deviceId) => async (dispatch, getState) => {
-  const editedConfig = selectEditedConfig(getState(), deviceId);
-  const device = selectDeviceById(getState(), deviceId);
-  const config = repairHiddenValues(editedConfig, device);
-  const result = await dispatch(
-    writeConfig({deviceId, config, source: 'edit'}),
-  );
-  const draft = selectDraft(getState(), deviceId);
-  if (draft !== null) {
-    // Whatever this write left on the controller is no conflict with the edits.
-    const isComplete = result.isSaved && draft.config === editedConfig;
-    await dispatch(isComplete ? discardDraft(deviceId) : rebaseDraft(deviceId));
-  }
-  return result;
-};
-
-/** "Write to device": writes the edited config and reports the result. */
-export const writeEdits = (deviceId) => async (dispatch, getState) => {
-  const result = selectHasDraftConflict(getState(), deviceId)
-    ? {isSaved: false, errorCode: 'draftConflict'}
-    : await dispatch(writeEditedConfig(deviceId));
-  dispatch(reportWriteResult(result));
-  return result;
-};

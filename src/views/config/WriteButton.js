@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {submitEdits} from '../../redux/actions/draftActions';
+import {writeEdits} from '../../redux/actions/draftActions';
 import {selectHasDraftConflict} from '../../redux/reducers/configReducer';
 import {
   selectIsConnected,
@@ -36,7 +36,8 @@ const WriteButton = ({deviceId, areChecksShown = false, onSaved, style}) => {
 
   const startWrite = async () => {
     setWarnings([]);
-    if (await dispatch(submitEdits(deviceId))) {
+    const {isSaved} = await dispatch(writeEdits(deviceId));
+    if (isSaved) {
       onSaved?.();
     }
   };

@@ -1,10 +1,21 @@
 import {useSelector} from 'react-redux';
 
+import {isLinkErrorCode} from '../../controller/controllerError';
 import {describeError} from '../../redux/errorText';
 import {selectIsWriting} from '../../redux/reducers/connectionReducer';
 import {selectIsDraftUnconfirmed} from '../../redux/reducers/draftSelectors';
 import {selectWriteErrorCode} from '../../redux/reducers/writeFailureReducer';
 import Banner from '../components/Banner';
+
+const describeFailure = (errorCode) =>
+  [
+    `${describeError(errorCode).title}.`,
+    isLinkErrorCode(errorCode) &&
+      'The controller may hold the old or the new settings.',
+    'Your edits are kept.',
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 /** A failed or unconfirmed write. Stays until the edits are written or discarded. */
 const WriteFailure = ({deviceId}) => {
@@ -25,7 +36,7 @@ const WriteFailure = ({deviceId}) => {
       <Banner
         tone="error"
         title="Not saved to device"
-        message={`${describeError(errorCode).title}. Your edits are kept.`}
+        message={describeFailure(errorCode)}
       />
     )
   );

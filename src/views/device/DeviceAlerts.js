@@ -1,10 +1,8 @@
 import moment from 'moment';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {needsStartTimersCommand} from '../../lighting/capabilities';
 import {startSunTimers, syncClock} from '../../redux/actions/commandActions';
 import {describeError} from '../../redux/errorText';
-import {selectControllerConfig} from '../../redux/reducers/configReducer';
 import {
   selectClockErrorMs,
   selectIsClockWrong,
@@ -28,14 +26,9 @@ const DeviceAlerts = ({device}) => {
   const needsAppUpdate = useSelector((state) =>
     selectNeedsAppUpdate(state, id),
   );
-  const config = useSelector((state) => selectControllerConfig(state, id));
   const clockErrorMs = useSelector(selectClockErrorMs);
   const isClockWrong = useSelector(selectIsClockWrong);
-  const areSunTimersStopped =
-    device.isStartTimersPending &&
-    !isWriting &&
-    config !== null &&
-    needsStartTimersCommand(config, device.firmware);
+  const areSunTimersStopped = device.isStartTimersPending && !isWriting;
   const appUpdateText = describeError('unsupportedConfigVersion');
 
   return (
@@ -55,7 +48,7 @@ const DeviceAlerts = ({device}) => {
         <Banner
           tone="error"
           title="Sun timers have not started"
-          message="This firmware needs a start command after each write."
+          message={`This firmware needs a start command after each write.${isConnected ? '' : ' Reconnect before you leave.'}`}
           actions={[
             {
               title: 'Start timers',
