@@ -42,13 +42,31 @@ const selectSearchTexts = createSelector(selectDevices, (devices) =>
 );
 
 /** The devices whose name or serial contains every word of `query`. */
-export const selectMatchingDevices = createSelector(
+const selectMatchingDevices = createSelector(
   [selectDevices, selectSearchTexts, (state, query) => query],
   (devices, searchTexts, query) => {
     const words = query.trim().toLowerCase().split(/\s+/);
     return devices.filter((device, index) =>
       words.every((word) => searchTexts[index].includes(word)),
     );
+  },
+);
+
+/** The devices that match `query`, as the sections of the device list. */
+export const selectDeviceSections = createSelector(
+  [
+    (state, query) => selectMatchingDevices(state, query),
+    (state, query, startOfToday) => startOfToday,
+  ],
+  (devices, startOfToday) => {
+    const isNew = (device) => device.lastConnectedAt === null;
+    const isToday = (device) => device.lastConnectedAt >= startOfToday;
+    const isEarlier = (device) => !isNew(device) && !isToday(device);
+    return [
+      {key: 'new', title: 'Not connected yet', data: devices.filter(isNew)},
+      {key: 'today', title: 'Today', data: devices.filter(isToday)},
+      {key: 'earlier', title: 'Earlier', data: devices.filter(isEarlier)},
+    ].filter((section) => section.data.length > 0);
   },
 );
 

@@ -1,36 +1,20 @@
 import moment from 'moment';
-import {useDeferredValue, useMemo, useState} from 'react';
+import {memo, useState} from 'react';
 import {useSelector} from 'react-redux';
 
-import {selectMatchingDevices} from '../../redux/reducers/deviceReducer';
+import {selectDeviceSections} from '../../redux/reducers/deviceReducer';
 import RowList from '../components/RowList';
 import StateView from '../components/StateView';
 import {useNow} from '../components/useNow';
 import DeviceMenu from '../device/DeviceMenu';
 import DeviceRow from './DeviceRow';
 
-const groupByDay = (devices, now) => {
-  const startOfToday = moment(now).startOf('day').valueOf();
-  const isToday = (device) => device.lastConnectedAt >= startOfToday;
-  const isNew = (device) => device.lastConnectedAt === null;
-  return [
-    {key: 'new', title: 'Not connected yet', data: devices.filter(isNew)},
-    {key: 'today', title: 'Today', data: devices.filter(isToday)},
-    {
-      key: 'earlier',
-      title: 'Earlier',
-      data: devices.filter((device) => !isNew(device) && !isToday(device)),
-    },
-  ].filter((section) => section.data.length > 0);
-};
-
 const DeviceList = ({query}) => {
-  const deferredQuery = useDeferredValue(query);
-  const devices = useSelector((state) =>
-    selectMatchingDevices(state, deferredQuery),
-  );
   const now = useNow();
-  const sections = useMemo(() => groupByDay(devices, now), [devices, now]);
+  const startOfToday = moment(now).startOf('day').valueOf();
+  const sections = useSelector((state) =>
+    selectDeviceSections(state, query, startOfToday),
+  );
   // `{deviceId, initialSheet}` while a device's menu is open.
   const [menu, setMenu] = useState(null);
 
@@ -55,4 +39,4 @@ const DeviceList = ({query}) => {
   );
 };
 
-export default DeviceList;
+export default memo(DeviceList);

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {
@@ -31,6 +31,8 @@ const DevicesScreen = ({navigation}) => {
   );
   // Null while the search bar is closed.
   const [query, setQuery] = useState(null);
+  // The typed letter appears first; the list follows in an interruptible render.
+  const listQuery = useDeferredValue(query ?? '');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isSearching = hasDevices && query !== null;
   const isFocused = useIsFocused();
@@ -73,7 +75,7 @@ const DevicesScreen = ({navigation}) => {
       </Header>
       {hasDevices ? (
         <>
-          <DeviceList query={query ?? ''} />
+          <DeviceList query={listQuery} />
           {!isSearching && (
             <Footer isPlain>
               <ButtonRow>
