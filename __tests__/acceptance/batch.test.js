@@ -1,7 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
+import Papa from 'papaparse';
 
 import {SAMPLE_CONTROLLERS} from '../../dev/sampleControllers';
 import {
+  CLOCK_CONFIG,
   SUN_CONFIG,
   createStreetSamples,
   getController,
@@ -14,24 +16,24 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
-import {signInAs} from '../support/signIn';
+import {signInAs, submitSignIn} from '../support/signIn';
 import {enterText, openTab, press, showCode} from '../support/userActions';
 
 const POLE_COUNT = 20;
 const POLE_DISTANCE_M = 30;
-const [FIRST, SECOND, , PWM_KIT] = SAMPLE_CONTROLLERS;
+const [FIRST, SECOND, THIRD, PWM_KIT] = SAMPLE_CONTROLLERS;
 
 const openBatch = async () => {
   await press('More');
   await press('Commission a street');
 };
 
-const startBatch = async ({samples, includeWiring = true} = {}) => {
+const openSetup = async ({samples, config = SUN_CONFIG} = {}) => {
   const services = createScreenServices({samples});
   for (const name of ['Street A', 'Street B']) {
     services.firebase.collections.profiles.set(name, {
       name,
-      config: SUN_CONFIG,
+      config,
       createdAt: 1,
       updatedAt: 1,
       ownerId: 'colleague',
@@ -43,8 +45,17 @@ const startBatch = async ({samples, includeWiring = true} = {}) => {
   act(() => services.network.setOnline(false));
   moveTo(services, 0);
   await openBatch();
+  return services;
+};
+
+const chooseProfile = async () => {
   await press('Choose a profile');
   await press('Street A');
+};
+
+const startBatch = async ({samples, includeWiring = true} = {}) => {
+  const services = await openSetup({samples});
+  await chooseProfile();
   if (includeWiring) {
     await press('Write the profile’s wiring', 'switch');
   }
@@ -198,6 +209,121 @@ test('finishing opens the export, and the batch can be opened again', async () =
   expect(
     screen.getByLabelText('Mill Road 2, Fuse blown, Skipped'),
   ).toBeOnTheScreen();
+});
+
+test('the shared CSV lists a saved, a failed and a skipped pole', async () => {
+  const services = await startBatch();
+  await scanLabel(services, FIRST);
+  services.bleManager.setFault('disconnectOnWrite');
+  moveTo(services, POLE_DISTANCE_M);
+  await scanLabel(services, SECOND);
+  services.position.setFix(null);
+  await scanLabel(services, THIRD);
+  await press(/^Mill Road 3, /);
+  await press('Skip with a note');
+  await enterText('Note', 'Under trees');
+  await press('Skip pole');
+
+  await press('Finish and share report');
+  await press('Finish');
+  await press('CSV', 'radio');
+  await press('Share CSV');
+
+  const [{text}] = services.sharing.sharedFiles;
+  const {data: rows} = Papa.parse(text, {header: true, skipEmptyLines: true});
+  expect(rows).toMatchObject([
+    {
+      Name: 'Mill Road 1',
+      Serial: FIRST.serial,
+      Result: 'Verified',
+      Latitude: '52.52',
+      Longitude: '13.405',
+      User: 'staff@city-north.test',
+      Profile: 'Street A',
+      Timers: expect.stringContaining('At sunset'),
+    },
+    {
+      Name: 'Mill Road 2',
+      Serial: SECOND.serial,
+      Result: 'Failed',
+      Remarks: expect.stringMatching(/^Connection lost\./),
+      Latitude: '52.52027',
+      Timers: '',
+    },
+    {
+      Name: 'Mill Road 3',
+      Serial: THIRD.serial,
+      Result: 'Skipped',
+      Remarks: 'No position. Note: Under trees.',
+      Latitude: '',
+    },
+  ]);
+});
+
+describe('the set-up', () => {
+  const [CLOCK_TIMER, SUN_TIMER] = SUN_CONFIG.timers;
+  const DARK_STREET = /^The street is dark for part of the night/;
+  const DARK_SUN_CONFIG = {
+    ...SUN_CONFIG,
+    timers: [
+      CLOCK_TIMER,
+      {...CLOCK_TIMER, id: 'copy'},
+      {...SUN_TIMER, level: 0},
+    ],
+  };
+
+  test('warns of a dark street and still starts', async () => {
+    await openSetup({config: DARK_SUN_CONFIG});
+    await chooseProfile();
+    expect(screen.getByText(DARK_STREET)).toBeOnTheScreen();
+    await press('Start scanning');
+    expect(screen.getByText('Scan the first pole')).toBeOnTheScreen();
+  });
+
+  test('checks a profile without sun times although it has no position', async () => {
+    const config = {...CLOCK_CONFIG, timers: [{...CLOCK_TIMER, level: 0}]};
+    const services = await openSetup({config});
+    services.position.setFix(null);
+    await chooseProfile();
+    expect(screen.getByText(DARK_STREET)).toBeOnTheScreen();
+    expect(screen.queryByText('No position')).toBeNull();
+  });
+
+  test('leaves out the checks that need the sun until it has a position', async () => {
+    const services = await openSetup({config: DARK_SUN_CONFIG});
+    services.position.setFix(null);
+    await chooseProfile();
+    expect(screen.getByText(/switch at the same time/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^The lamp is on all day/)).toBeNull();
+
+    moveTo(services, 0);
+    await press('Try again');
+
+    expect(screen.getByText(DARK_STREET)).toBeOnTheScreen();
+  });
+
+  test('keeps a street that was typed before the sign-in', async () => {
+    await renderApp();
+    await openBatch();
+    await enterText('Street (optional)', 'Mill Road');
+    await press('Sign in');
+    await submitSignIn();
+    expect(screen.getByDisplayValue('Mill Road')).toBeOnTheScreen();
+  });
+});
+
+test('a finished batch closes when its session is revoked', async () => {
+  const services = await startBatch();
+  await scanLabel(services, FIRST);
+  await press('Finish and share report');
+  await press('Finish');
+  await press('Back');
+
+  services.firebase.setFailure('sessionExpired');
+  act(() => services.network.setOnline(true));
+  await advanceTime(3000);
+
+  expect(screen.getByText('This batch is closed')).toBeOnTheScreen();
 });
 
 test('the screen stays awake only while the batch is shown', async () => {

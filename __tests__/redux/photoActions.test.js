@@ -14,6 +14,7 @@ import {
 import {signIn} from '../../src/redux/actions/sessionActions';
 import {selectDeviceById} from '../../src/redux/reducers/deviceReducer';
 import {selectInstallation} from '../../src/redux/reducers/installationReducer';
+import {selectNotice} from '../../src/redux/reducers/noticeReducer';
 import {startStore} from '../support/startStore';
 
 const SAMPLES = SAMPLE_CONTROLLERS.slice(0, 2);
@@ -143,5 +144,30 @@ describe('copyDevicePhoto', () => {
       copyDevicePhoto({fromDeviceId: OTHER_DEVICE_ID, toDeviceId: DEVICE_ID}),
     );
     expect(photoStore.photos.has(DEVICE_ID)).toBe(true);
+  });
+});
+
+describe('removing the source of a pending copy', () => {
+  beforeEach(async () => {
+    await takePhoto();
+    photoStore.setFailing(true);
+    await store.dispatch(
+      copyDevicePhoto({fromDeviceId: DEVICE_ID, toDeviceId: OTHER_DEVICE_ID}),
+    );
+    photoStore.setFailing(false);
+    store = await startStore(store.services);
+  });
+
+  test('completes the copy first', async () => {
+    await store.dispatch(removeDevice(DEVICE_ID));
+    expect([...photoStore.photos.keys()]).toEqual([OTHER_DEVICE_ID]);
+  });
+
+  test('is refused while the copy fails', async () => {
+    photoStore.put = () => Promise.reject(new Error('ENOSPC'));
+    await store.dispatch(removeDevice(DEVICE_ID));
+    expect(photoStore.photos.has(DEVICE_ID)).toBe(true);
+    expect(selectDeviceById(store.getState(), DEVICE_ID)).not.toBeNull();
+    expect(selectNotice(store.getState()).title).toBe('Not removed');
   });
 });

@@ -59,6 +59,12 @@ export const openBatchStore = async (services) => {
   return {...store, run, getBatch, getPole: () => getBatch().poles.at(-1)};
 };
 
+/** Signs in, ending any other session, and loads the account's batches. */
+export const switchAccount = async ({run}, login) => {
+  await run(signIn(login));
+  await run(loadBatches());
+};
+
 /** Signs in and starts a batch whose poles are "Mill Road 2", 4, 6 and so on. */
 export const startSampleBatch = async ({
   config = CLOCK_CONFIG,
@@ -66,7 +72,7 @@ export const startSampleBatch = async ({
   numbering,
 } = {}) => {
   const store = await openBatchStore();
-  await store.run(signIn(TEST_LOGINS.staff));
+  await switchAccount(store, TEST_LOGINS.staff);
   const {profileId} = await store.run(saveProfile({name: 'Street A', config}));
   await store.run(
     startBatch({

@@ -1,3 +1,6 @@
+import {needsLocation} from './capabilities';
+import {LIMITS} from './configSchema';
+import {listConfigWarnings} from './configWarnings';
 import {computeDistanceM} from './location';
 import {formatPoleName} from './poleNumbering';
 import {adaptProfile, hasSameWiring} from './profileAdaptation';
@@ -6,6 +9,10 @@ import {adaptProfile, hasSameWiring} from './profileAdaptation';
 export const MAX_POLE_COUNT = 500;
 export const MAX_NOTE_LENGTH = 200;
 const MAX_POLE_DISTANCE_M = 50;
+
+// No controller is known at set-up, and no warning depends on the colour range.
+const GENERIC_INFO = {cctMinK: LIMITS.cctK.min, cctMaxK: LIMITS.cctK.max};
+const OUTPUT_WARNING_CODES = ['darkAtNight', 'onAllDay'];
 
 /** Before the user has chosen, nothing that conflicts is overwritten. */
 export const DEFAULT_CHOICES = {
@@ -50,6 +57,21 @@ export const planPole = ({batch, pole, target, choices}) => {
     isLocationMissing,
     needsConfirmation:
       limitations.length > 0 || Object.values(conflicts).includes(true),
+  };
+};
+
+/**
+ * The `warnings` of `listConfigWarnings` for a batch's config. `isComplete` is
+ * false if the output was not checked, because it needs a location that `site` lacks.
+ */
+export const checkBatchConfig = ({config, site, now}) => {
+  const isComplete = site.solarTable !== null || !needsLocation(config);
+  const warnings = listConfigWarnings({config, info: GENERIC_INFO, site, now});
+  return {
+    isComplete,
+    warnings: warnings.filter(
+      ({code}) => isComplete || !OUTPUT_WARNING_CODES.includes(code),
+    ),
   };
 };
 

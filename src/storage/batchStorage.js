@@ -23,6 +23,8 @@ const poleSchema = z.object({
   poleNumber: z.nullable(z.number()),
   scannedAt: z.number(),
   fix: z.nullable(fixSchema),
+  // Identifies the latest attempt at this pole.
+  attemptId: z.nullable(z.string()),
   // False as long as no connection to the controller has succeeded.
   hasConnected: z.boolean(),
   // Null until the user has confirmed this pole's conflicts and limitations.
@@ -49,8 +51,8 @@ const batchSchema = z.object({
   poles: z.array(poleSchema),
 });
 
-export const createBatchStorage = (recordStore) => {
-  const batches = recordStore.createCollection('batch', batchSchema);
+const createAccountCollection = (recordStore, userId) => {
+  const batches = recordStore.createCollection(`batch/${userId}`, batchSchema);
 
   /** Resolves to the newest `count` batches, and whether older ones exist. */
   const getNewest = async (count) => {
@@ -64,4 +66,26 @@ export const createBatchStorage = (recordStore) => {
   };
 
   return {...batches, getNewest};
+};
+
+export const createBatchStorage = (recordStore) => {
+  // Its ids are `<userId>/<batchId>`.
+  const allAccounts = recordStore.createCollection('batch', batchSchema);
+
+  return {
+    getAccountCollection: (userId) =>
+      createAccountCollection(recordStore, userId),
+
+    /** Removes the device's fix from the batches of every account. */
+    removeFixes: async (deviceId) => {
+      for (const id of await allAccounts.getIds()) {
+        const batch = await allAccounts.get(id);
+        const pole = batch?.poles.find((pole) => pole.id === deviceId);
+        if (pole?.fix) {
+          pole.fix = null;
+          await allAccounts.set(id, batch);
+        }
+      }
+    },
+  };
 };

@@ -16,6 +16,7 @@ import {
   selectRunningBatch,
 } from '../reducers/batchReducer';
 import {selectProfileById} from '../reducers/profileReducer';
+import {selectUserId} from '../reducers/sessionReducer';
 import {persist} from './storageActions';
 
 const BATCH_PAGE_SIZE = 10;
@@ -31,13 +32,21 @@ export const discardScannedKey =
   (dispatch, getState, {storage}) =>
     dispatch(persist(storage.controllerKeys.remove(getScannedKeyName(serial))));
 
-export const updateRunningBatch =
-  (changes) =>
-  (dispatch, getState, {storage}) => {
-    const batch = {...selectRunningBatch(getState()), ...changes};
-    dispatch(runningBatchChanged(batch));
-    return dispatch(persist(storage.batches.set(batch.id, batch)));
-  };
+const getStoredBatches = (storage, state) =>
+  storage.batches.getAccountCollection(selectUserId(state));
+
+const storeBatch =
+  (batch) =>
+  (dispatch, getState, {storage}) =>
+    dispatch(
+      persist(getStoredBatches(storage, getState()).set(batch.id, batch)),
+    );
+
+export const updateRunningBatch = (changes) => (dispatch, getState) => {
+  const batch = {...selectRunningBatch(getState()), ...changes};
+  dispatch(runningBatchChanged(batch));
+  return dispatch(storeBatch(batch));
+};
 
 export const updatePole = (poleId, changes) => (dispatch, getState) =>
   dispatch(
@@ -58,18 +67,25 @@ export const setPoleResult = (poleId, errorCode) =>
     ...(errorCode === null && {note: null}),
   });
 
-/** Loads the newest batches once. A pole that a restart interrupted has failed. */
+/**
+ * Loads the signed-in account's newest batches once. A pole that is still
+ * pending was interrupted, and has failed.
+ */
 export const loadBatches =
   () =>
   async (dispatch, getState, {storage}) => {
-    const isLoaded = () => selectBatchLoadPhase(getState()) === 'ready';
-    if (isLoaded()) {
+    const userId = selectUserId(getState());
+    const isNeeded = () =>
+      userId !== null &&
+      selectUserId(getState()) === userId &&
+      selectBatchLoadPhase(getState()) !== 'ready';
+    if (!isNeeded()) {
       return;
     }
-    const page = await storage.batches
+    const page = await getStoredBatches(storage, getState())
       .getNewest(BATCH_PAGE_SIZE)
       .catch(() => null);
-    if (isLoaded()) {
+    if (!isNeeded()) {
       return;
     }
     dispatch(page === null ? batchLoadFailed() : batchesLoaded(page));
@@ -85,26 +101,27 @@ export const loadOlderBatches =
   () =>
   async (dispatch, getState, {storage}) => {
     const batches = selectBatches(getState());
-    const page = await storage.batches
+    const page = await getStoredBatches(storage, getState())
       .getNewest(batches.length + BATCH_PAGE_SIZE)
       .catch(() => null);
-    // A batch that started during the read is missing from `page`.
+    // `page` is stale if a batch started or the session ended during the read.
     if (selectBatches(getState()) === batches) {
       dispatch(page === null ? batchLoadFailed() : batchesLoaded(page));
     }
   };
 
 /**
- * Starts a batch with a copy of the profile's config, after `loadBatches`.
- * `numbering` is `{streetName, firstPoleNumber, poleStep}`. Does nothing if it
- * is invalid, if the profile is not available or if a batch is running.
+ * Starts a batch with a copy of the profile's config. `numbering` is
+ * `{streetName, firstPoleNumber, poleStep}`. Does nothing if it is invalid, if
+ * the profile is not available, before `loadBatches` or if a batch is running.
  */
 export const startBatch =
   ({profileId, includeWiring, numbering}) =>
-  async (dispatch, getState, {storage, clock}) => {
+  async (dispatch, getState, {clock}) => {
     const profile = selectProfileById(getState(), profileId);
     if (
       profile === null ||
+      selectBatchLoadPhase(getState()) !== 'ready' ||
       selectRunningBatch(getState()) !== null ||
       Object.values(getNumberingErrors(numbering)).some(Boolean)
     ) {
@@ -126,7 +143,7 @@ export const startBatch =
       poles: [],
     };
     dispatch(batchStarted(batch));
-    await dispatch(persist(storage.batches.set(batch.id, batch)));
+    await dispatch(storeBatch(batch));
   };
 
 /** Returns the user-facing reason for a refusal, or null. */
@@ -165,7 +182,9 @@ export const finishBatch =
     }
     if (batch.poles.length === 0) {
       dispatch(runningBatchDiscarded());
-      await dispatch(persist(storage.batches.remove(batch.id)));
+      await dispatch(
+        persist(getStoredBatches(storage, getState()).remove(batch.id)),
+      );
       return;
     }
     await Promise.all([

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {summarizeLuminaires} from '../../reports/luminaire';
 import {DEMO_SERIAL} from '../../simulator/demoDevice';
 import {selectDeviceById, selectDevices} from '../reducers/deviceReducer';
+import {selectUserId} from '../reducers/sessionReducer';
 import {
   createDayLuminaire,
   createDeviceLuminaire,
@@ -76,7 +77,9 @@ const loadDayReport = async (state, storage, day) => {
 };
 
 const loadBatchReport = async (state, storage, batchId) => {
-  const batch = await storage.batches.get(batchId);
+  const batch = await storage.batches
+    .getAccountCollection(selectUserId(state))
+    .get(batchId);
   const poles = batch?.poles.filter(isRealDevice) ?? [];
   const entriesById = await storage.history.getMany(
     poles.map(({historyEntryId}) => historyEntryId).filter(Boolean),

@@ -6,11 +6,18 @@ import {publishInstallation} from './installationActions';
 
 // A change is first stored in the device record as `pendingPhoto: {localUri}`,
 // where a null `localUri` is a removal. It stays there until the PhotoStore has
-// applied it, so a failed call can be repeated after a restart.
+// applied it, so a failed call can be repeated after a restart. A copy also has
+// a `sourceDeviceId`, the device that owns the file at `localUri`.
 
 export const selectHasPendingPhotos = createSelector(selectDevices, (devices) =>
   devices.some(({pendingPhoto}) => pendingPhoto),
 );
+
+/** A device whose pending photo is a file of `sourceDeviceId`, or null. */
+export const selectPendingCopyTarget = (state, sourceDeviceId) =>
+  selectDevices(state).find(
+    ({pendingPhoto}) => pendingPhoto?.sourceDeviceId === sourceDeviceId,
+  ) ?? null;
 
 // Overlapping calls could leave the older of two photos in the store.
 let lastOperation = Promise.resolve();
@@ -50,8 +57,8 @@ const applyPendingPhoto =
     await dispatch(publishInstallation(deviceId));
   };
 
-const changePhoto = (deviceId, localUri) => async (dispatch) => {
-  await dispatch(updateDevice(deviceId, {pendingPhoto: {localUri}}));
+const changePhoto = (deviceId, pendingPhoto) => async (dispatch) => {
+  await dispatch(updateDevice(deviceId, {pendingPhoto}));
   await enqueueOperation(() => dispatch(applyPendingPhoto(deviceId)));
 };
 
@@ -78,12 +85,13 @@ export const pickDevicePhoto =
       return {errorCode: code === 'permissionDenied' ? code : 'unavailable'};
     }
     if (localUri !== null) {
-      await dispatch(changePhoto(deviceId, localUri));
+      await dispatch(changePhoto(deviceId, {localUri}));
     }
     return {errorCode: null};
   };
 
-export const removeDevicePhoto = (deviceId) => changePhoto(deviceId, null);
+export const removeDevicePhoto = (deviceId) =>
+  changePhoto(deviceId, {localUri: null});
 
 /** Resolves to a displayable URI, or to null if this phone has no readable photo. */
 export const loadPhotoUri =
@@ -101,6 +109,8 @@ export const copyDevicePhoto =
   async (dispatch) => {
     const localUri = await dispatch(loadPhotoUri(fromDeviceId));
     if (localUri !== null) {
-      await dispatch(changePhoto(toDeviceId, localUri));
+      await dispatch(
+        changePhoto(toDeviceId, {localUri, sourceDeviceId: fromDeviceId}),
+      );
     }
   };

@@ -9,14 +9,11 @@ import {
   selectRunningBatch,
 } from '../reducers/batchReducer';
 import {selectDeviceById} from '../reducers/deviceReducer';
-import {selectIsStaff} from '../reducers/sessionReducer';
 import {updateRunningBatch} from './batchActions';
 import {commissionPole} from './poleActions';
 
 const selectCanStartPole = (state) =>
-  selectIsStaff(state) &&
-  selectRunningBatch(state) !== null &&
-  selectPoleActivity(state) === null;
+  selectRunningBatch(state) !== null && selectPoleActivity(state) === null;
 
 const refuseScan =
   (type, poleId = null) =>
@@ -40,6 +37,7 @@ const addPole =
       poleNumber: batch.nextPoleNumber,
       scannedAt: clock.now(),
       fix: null,
+      attemptId: null,
       hasConnected: false,
       choices: null,
       result: 'pending',

@@ -2,26 +2,31 @@ import {createSelector, createSlice} from '@reduxjs/toolkit';
 
 import {selectControllerConfig} from './configReducer';
 import {
+  deviceRemoved,
   getDeviceLocation,
   hasCustomName,
   selectDeviceById,
 } from './deviceReducer';
+import {sessionEnded} from './sessionReducer';
 
+const initialState = {
+  // 'loading', 'ready' or 'failed'
+  loadPhase: 'loading',
+  // Newest first. Only the first can be unfinished.
+  batches: [],
+  hasOlderBatches: false,
+  // `{poleId, attemptId, step}` while a pole is being commissioned. `step` is
+  // 'connecting', 'locating', 'confirming' or 'writing'.
+  activity: null,
+  // `{type, poleId}` of the last scan or retry. `type` is 'finished' or
+  // 'duplicate', or without a `poleId` 'demo' or 'full'.
+  outcome: null,
+};
+
+// The signed-in account's batches.
 const batchSlice = createSlice({
   name: 'batch',
-  initialState: {
-    // 'loading', 'ready' or 'failed'
-    loadPhase: 'loading',
-    // Newest first. Only the first can be unfinished.
-    batches: [],
-    hasOlderBatches: false,
-    // `{poleId, step}` while a pole is being commissioned. `step` is
-    // 'connecting', 'locating', 'confirming' or 'writing'.
-    activity: null,
-    // `{type, poleId}` of the last scan or retry. `type` is 'finished' or
-    // 'duplicate', or without a `poleId` 'demo' or 'full'.
-    outcome: null,
-  },
+  initialState,
   reducers: {
     batchLoadFailed: (state) => {
       state.loadPhase = 'failed';
@@ -49,6 +54,17 @@ const batchSlice = createSlice({
       state.outcome = outcome;
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, () => initialState)
+      .addCase(deviceRemoved, (state, {payload: deviceId}) => {
+        for (const {poles} of state.batches) {
+          const pole = poles.find(({id}) => id === deviceId);
+          if (pole !== undefined) {
+            pole.fix = null;
+          }
+        }
+      }),
 });
 
 export const {
@@ -82,6 +98,15 @@ export const selectRunningBatch = (state) => {
 /** A pole of the running batch, or null. */
 export const selectPoleById = (state, poleId) =>
   selectRunningBatch(state)?.poles.find(({id}) => id === poleId) ?? null;
+
+/** False after another attempt at the pole, and once its batch or session has ended. */
+export const selectIsLatestAttempt = (state, {poleId, attemptId}) =>
+  selectPoleById(state, poleId)?.attemptId === attemptId;
+
+/** True until the attempt has a result. Only a pending attempt may use the connection. */
+export const selectIsAttemptPending = (state, attempt) =>
+  selectIsLatestAttempt(state, attempt) &&
+  selectPoleById(state, attempt.poleId).result === 'pending';
 
 /** The `target` of `planPole`, for a pole whose controller has been read. */
 export const selectPoleTarget = createSelector(

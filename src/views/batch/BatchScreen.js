@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 
 import {loadBatches} from '../../redux/actions/batchActions';
@@ -6,7 +6,7 @@ import {
   selectBatchLoadPhase,
   selectRunningBatch,
 } from '../../redux/reducers/batchReducer';
-import {selectIsStaff} from '../../redux/reducers/sessionReducer';
+import {selectUserId} from '../../redux/reducers/sessionReducer';
 import Header from '../components/Header';
 import PendingContent from '../components/PendingContent';
 import Screen from '../components/Screen';
@@ -18,19 +18,25 @@ const BatchScreen = ({route}) => {
   const dispatch = useDispatch();
   const loadPhase = useSelector(selectBatchLoadPhase);
   const batch = useSelector(selectRunningBatch);
-  const isStaff = useSelector(selectIsStaff);
+  const userId = useSelector(selectUserId);
+  // A guest's typed set-up stays mounted while the batches load after sign-in.
+  const [wasGuest] = useState(userId === null);
+  const isSetupShown =
+    userId === null ||
+    loadPhase === 'ready' ||
+    (wasGuest && loadPhase === 'loading');
 
   useEffect(() => {
     dispatch(loadBatches());
-  }, [dispatch]);
+  }, [dispatch, userId]);
 
-  if (loadPhase === 'ready' && isStaff && batch !== null) {
+  if (batch !== null) {
     return <RunningBatch batch={batch} requestedProfileId={profileId} />;
   }
   return (
     <Screen>
       <Header title="Commission a street" />
-      {loadPhase === 'ready' ? (
+      {isSetupShown ? (
         <BatchSetup initialProfileId={profileId} />
       ) : (
         <PendingContent

@@ -69,7 +69,7 @@ const BatchSetup = ({initialProfileId}) => {
           errors={errors}
           onChange={setNumbering}
         />
-        {isStaff && <FinishedBatchList />}
+        <FinishedBatchList />
       </Content>
       <Footer>
         <Button

@@ -16,6 +16,8 @@ const STEPS = {
   writing: {icon: 'progress-upload', message: 'Writing and reading back.'},
 };
 
+const CANCELLABLE_STEPS = ['connecting', 'locating'];
+
 const REFUSALS = {
   demo: {
     title: 'The demo cannot join a batch',
@@ -42,7 +44,7 @@ const BatchStatus = ({activity, hasPoles}) => {
         {...STEPS[activity.step]}
         tone="neutral"
         title={pole.name}
-        actions={activity.step === 'connecting' ? [cancel] : []}
+        actions={CANCELLABLE_STEPS.includes(activity.step) ? [cancel] : []}
       />
     );
   }

@@ -6,9 +6,10 @@ import ListRow from '../components/ListRow';
 import MenuSheet from '../components/MenuSheet';
 import RowGroup from '../components/RowGroup';
 import SwitchField from '../components/SwitchField';
+import ProfileWarnings from './ProfileWarnings';
 import {describeWiring} from './batchText';
 
-/** The batch's profile, which may be null, and its one wiring question. */
+/** The batch's profile, which may be null, its warnings and its one wiring question. */
 const ProfileFields = ({
   profiles,
   profile,
@@ -38,6 +39,7 @@ const ProfileFields = ({
           onPress={() => setIsMenuOpen(true)}
         />
       </RowGroup>
+      {profile && <ProfileWarnings config={profile.config} />}
       {profile && (
         <Card>
           <SwitchField
