@@ -40,7 +40,10 @@ const listScenes = () =>
 
 const renderScene = async (browser, {flow, name, play}) => {
   const {width, height} = PHONES.at(-1);
-  const page = await openApp(browser, {viewport: {width, height}});
+  const page = await openApp(browser, {
+    viewport: {width, height},
+    hasOwnDocuments: true,
+  });
   const session = await page.context().newCDPSession(page);
   page.on('pageerror', (error) => {
     console.error(`${name}: ${error.stack}`);

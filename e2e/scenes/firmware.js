@@ -1,15 +1,17 @@
 const {reloadApp} = require('../support/browser');
-const {OLD_SERIAL, scanOldController} = require('../support/oldController');
 const {signIn} = require('../support/signIn');
-const {openTab, press, waitForText} = require('../support/userActions');
+const {
+  OLD_FIRMWARE_CODE,
+  OLD_FIRMWARE_SERIAL,
+  openTab,
+  press,
+  scanController,
+  setFault,
+  setOnline,
+  waitForText,
+} = require('../support/userActions');
 
 const FAILURE_TITLE = 'Update failed — device unchanged';
-
-const setFault = (page, name) =>
-  page.evaluate((fault) => window.services.bleManager.setFault(fault), name);
-
-const setOnline = (page, isOnline) =>
-  page.evaluate((value) => window.services.network.setOnline(value), isOnline);
 
 /** Makes the release list fail, or with `isHanging` never arrive. */
 const breakReleaseList = (page, isHanging = false) =>
@@ -19,7 +21,7 @@ const breakReleaseList = (page, isHanging = false) =>
   }, isHanging);
 
 const openFirmwareTab = async (page) => {
-  await scanOldController(page);
+  await scanController(page, OLD_FIRMWARE_CODE);
   await openTab(page, 'Firmware');
 };
 
@@ -100,7 +102,7 @@ module.exports = {
     await waitForText(page, 'restarting');
     await page.evaluate(
       (serial) => window.services.bleManager.setInRange(serial, false),
-      OLD_SERIAL,
+      OLD_FIRMWARE_SERIAL,
     );
     await capture('restarting');
     await page.evaluate(() =>
