@@ -1,9 +1,16 @@
-const {signInAndGoOffline} = require('../support/signInOffline');
+const {SAMPLE_PROFILE} = require('../../dev/emulators/sampleProfile');
+const {
+  createProfileDocument,
+  storeServerDocuments,
+} = require('../support/serverDocuments');
+const {signIn} = require('../support/signIn');
 const {
   SAMPLE_CODE,
   enterText,
+  openTab,
   press,
   scanController,
+  setFault,
   showCode,
   waitForText,
 } = require('../support/userActions');
@@ -12,6 +19,24 @@ const SECOND_CODE = 'POLELUX:1:PX-2641-00188:R4VG6ZC1YJ5PE0SA';
 const THIRD_CODE = 'POLELUX:1:PX-2519-04420:B8N2TW7HK3DQ9XMF';
 const PWM_KIT_CODE = 'POLELUX:1:RK-2603-00931:5EAJ1PY6CS0VZG4R';
 const ABSENT_CODE = 'POLELUX:1:PX-2641-09999:7K3M9QXD2HFT8WNB';
+
+const [DUSK, NIGHT, , DAWN] = SAMPLE_PROFILE.config.timers;
+
+// Dark from 22:30, with two timers at that minute.
+const PART_NIGHT_PROFILE = {
+  name: 'Part-night lane',
+  config: {
+    ...SAMPLE_PROFILE.config,
+    timers: [DUSK, NIGHT, {...NIGHT, id: 'off', level: 0}, DAWN],
+  },
+};
+
+const signInWithTwoProfiles = async (page) => {
+  await storeServerDocuments(page, 'profiles', {
+    partNight: createProfileDocument(PART_NIGHT_PROFILE),
+  });
+  await signIn(page);
+};
 
 const openBatch = async (page) => {
   await press(page, 'More');
@@ -26,9 +51,6 @@ const fillSetup = async (page, streetName) => {
   await enterText(page, 'Step', '2');
 };
 
-const setFault = (page, fault) =>
-  page.evaluate((name) => window.services.bleManager.setFault(name), fault);
-
 module.exports = {
   guest: async (page, capture) => {
     await openBatch(page);
@@ -36,7 +58,7 @@ module.exports = {
   },
 
   street: async (page, capture) => {
-    await signInAndGoOffline(page);
+    await signIn(page);
     await openBatch(page);
     await fillSetup(page, 'Mill Road');
     await capture('setup');
@@ -79,8 +101,46 @@ module.exports = {
     await capture('finished-list');
   },
 
+  warnings: async (page, capture) => {
+    await signInWithTwoProfiles(page);
+    await page.evaluate(() => window.services.position.setFix(null));
+    await openBatch(page);
+    await press(page, 'Choose a profile');
+    await press(page, PART_NIGHT_PROFILE.name);
+    await waitForText(page, 'No position');
+    await capture('warnings-no-position');
+    await page.evaluate(() =>
+      window.services.position.setFix({lat: 52.52, lon: 13.405, accuracyM: 8}),
+    );
+    await press(page, 'Try again');
+    await waitForText(page, 'The street is dark');
+    await capture('warnings');
+  },
+
+  unfinished: async (page, capture) => {
+    await signInWithTwoProfiles(page);
+    await openBatch(page);
+    await fillSetup(page, 'Mill Road');
+    await press(page, 'Start scanning');
+    await press(page, 'Type code');
+    await capture('typed-code');
+    await enterText(page, 'Serial', 'px-2641-00187');
+    await enterText(page, 'Key', '7K3M-9QXD');
+    await press(page, 'Connect');
+    await capture('typed-code-error');
+    await enterText(page, 'Key', '7K3M-9QXD-2HFT-8WNB');
+    await press(page, 'Connect');
+    await waitForText(page, 'Mill Road 10 saved');
+    await press(page, 'Close');
+    await openTab(page, 'Profiles');
+    await press(page, new RegExp(`^${PART_NIGHT_PROFILE.name}`));
+    await press(page, 'Commission a street');
+    await waitForText(page, 'Another batch is not finished');
+    await capture('unfinished');
+  },
+
   problems: async (page, capture) => {
-    await signInAndGoOffline(page);
+    await signIn(page);
     await scanController(page, PWM_KIT_CODE);
     await press(page, 'More');
     await press(page, 'Rename');

@@ -1,17 +1,15 @@
 const {reloadApp} = require('../support/browser');
-const {signInAndGoOffline} = require('../support/signInOffline');
+const {signIn} = require('../support/signIn');
 const {
   SAMPLE_CODE,
   enterText,
   press,
+  setFault,
   showCode,
   waitForText,
 } = require('../support/userActions');
 
 const NEW_CODE = 'POLELUX:1:RK-2603-00931:5EAJ1PY6CS0VZG4R';
-
-const setFault = (page, fault) =>
-  page.evaluate((name) => window.services.bleManager.setFault(name), fault);
 
 const makeVerifiedWrite = async (page) => {
   await press(page, 'Scan QR');
@@ -22,7 +20,7 @@ const makeVerifiedWrite = async (page) => {
 
 module.exports = {
   replace: async (page, capture) => {
-    await signInAndGoOffline(page);
+    await signIn(page);
     await makeVerifiedWrite(page);
     await press(page, 'More');
     await press(page, 'Rename');
@@ -34,6 +32,10 @@ module.exports = {
     await capture('start');
     await press(page, 'Scan the new controller');
     await capture('scan');
+    await press(page, 'Type the code instead');
+    await enterText(page, 'Serial', 'RK-2603-00931');
+    await capture('typed-code');
+    await press(page, 'Back');
     await showCode(page, NEW_CODE);
     await waitForText(page, 'Write and replace');
     await capture('review');

@@ -78,12 +78,12 @@ export const createBatchStorage = (recordStore) => {
 
     /** Removes the device's fix from the batches of every account. */
     removeFixes: async (deviceId) => {
-      for (const id of await allAccounts.getIds()) {
-        const batch = await allAccounts.get(id);
-        const pole = batch?.poles.find((pole) => pole.id === deviceId);
+      for (const recordId of await allAccounts.getIds()) {
+        const batch = await allAccounts.get(recordId);
+        const pole = batch?.poles.find(({id}) => id === deviceId);
         if (pole?.fix) {
           pole.fix = null;
-          await allAccounts.set(id, batch);
+          await allAccounts.set(recordId, batch);
         }
       }
     },
