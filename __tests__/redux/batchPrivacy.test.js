@@ -66,6 +66,14 @@ describe('a sign-out during an attempt', () => {
     expect(store.getPole().result).toBe('failed');
   });
 
+  test("closes the pole's link", async () => {
+    store.services.position.setDelay(9000);
+    store.dispatch(scanPole(FIRST));
+    await jest.advanceTimersByTimeAsync(2000);
+    await store.run(signOut());
+    expect(store.services.bleManager.countLinks()).toBe(0);
+  });
+
   test('leaves no batch state behind if the write has started', async () => {
     store.services.bleManager.setFault('delayReplies');
     const scan = store.dispatch(scanPole(FIRST));

@@ -8,6 +8,7 @@ import {
   signInFinished,
   signInStarted,
 } from '../reducers/sessionReducer';
+import {cancelPole} from './poleActions';
 import {createSignInError, findCredentialError} from './sessionErrors';
 import {persist} from './storageActions';
 import {startSync, watchNetwork} from './syncActions';
@@ -24,6 +25,7 @@ export const signOut =
       return;
     }
     syncScheduler.stop();
+    dispatch(cancelPole());
     dispatch(sessionEnded());
     await Promise.all([
       dispatch(persist(storage.session.remove())),
