@@ -8,6 +8,9 @@ import {useReducedMotion} from '../components/useReducedMotion';
 import Notice from './Notice';
 
 const ANIMATION_MS = 300;
+// An animation of 0 ms can end synchronously. The notifier then stays in its
+// hiding state and never hides or replaces the next notice.
+const REDUCED_ANIMATION_MS = 1;
 const DURATIONS_MS = {success: 3000, warning: 6000, error: 6000};
 
 const NoticeHost = () => {
@@ -35,7 +38,7 @@ const NoticeHost = () => {
     <NotifierRoot
       ref={notifierRef}
       Component={Notice}
-      animationDuration={isMotionReduced ? 0 : ANIMATION_MS}
+      animationDuration={isMotionReduced ? REDUCED_ANIMATION_MS : ANIMATION_MS}
       omitGlobalMethodsHookup
     />
   );
