@@ -1,6 +1,8 @@
 import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
 
 import {loadReport} from '../../redux/actions/exportReportActions';
+import {selectUserId} from '../../redux/reducers/sessionReducer';
 import Content from '../components/Content';
 import Header from '../components/Header';
 import PendingContent from '../components/PendingContent';
@@ -12,7 +14,9 @@ import ExportForm from './ExportForm';
 const ExportScreen = ({route}) => {
   const {batchId, day} = route.params ?? {};
   const thunk = useMemo(() => loadReport({batchId, day}), [batchId, day]);
-  const {phase, result: report, retry} = useThunkResult(thunk);
+  // A batch belongs to an account, so its report must not outlast the session.
+  const userId = useSelector(selectUserId);
+  const {phase, result: report, retry} = useThunkResult(thunk, userId);
 
   return (
     <Screen>
