@@ -29,6 +29,7 @@ const LiveTab = ({device}) => {
   if (!isConnected) {
     return (
       <Content>
+        <DeviceAlerts device={device} />
         <StateView
           illustration={<LampIllustration outputPct={0} />}
           message="Connect to control the lamp. Until then it follows its own settings."
