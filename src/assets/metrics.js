@@ -8,8 +8,10 @@ export const BUTTON_HEIGHT = 56;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.45;
 
-// Text in bars of fixed width grows less than body text, so that it still fits.
+// Text in bars that do not scroll grows less than body text, so that it still
+// fits and leaves room for the content.
 export const MAX_BAR_FONT_SCALE = 1.3;
+export const MAX_TITLE_FONT_SCALE = 1.5;
 
 export const typography = {
   display: {fontSize: 52, fontWeight: '300', fontVariant: ['tabular-nums']},

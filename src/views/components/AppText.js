@@ -1,7 +1,9 @@
+import {useContext} from 'react';
 import {Text} from 'react-native';
 
 import {typography} from '../../assets/metrics';
 import {useColors} from '../../assets/theme';
+import {MaxFontScaleContext} from './MaxFontScaleContext';
 
 const NUMBER_AND_UNIT = /(\d) (%|°C|(?:K|W|s|min|m|km|kB|kWh)\b)/g;
 
@@ -20,8 +22,10 @@ const AppText = ({
   ...textProps
 }) => {
   const colors = useColors();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       style={[typography[variant], {color: colors[color]}, style]}
       {...textProps}
     >

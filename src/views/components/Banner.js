@@ -39,7 +39,9 @@ const Banner = ({tone = 'warning', icon, title, message, actions = []}) => {
               onPress={() => action.onPress()}
               style={styles.action}
             >
-              <AppText variant="value">{action.title}</AppText>
+              <AppText variant="value" style={styles.actionTitle}>
+                {action.title}
+              </AppText>
             </Touchable>
           ))}
         </View>
@@ -65,9 +67,11 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
   },
+  actionTitle: {textAlign: 'center'},
 }));
 
 export default Banner;

@@ -5,6 +5,7 @@ import {useColors} from '../../assets/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
+import {useIsTextLarge} from './useIsTextLarge';
 
 const VARIANTS = {
   primary: {color: 'onAccent', background: 'accent'},
@@ -22,6 +23,7 @@ const Button = ({
   style,
 }) => {
   const colors = useColors();
+  const isTextLarge = useIsTextLarge();
   const {color, background} = VARIANTS[isDisabled ? 'secondary' : variant];
   return (
     <Touchable
@@ -32,7 +34,9 @@ const Button = ({
       style={[styles.button, {backgroundColor: colors[background]}, style]}
     >
       {isBusy && <ActivityIndicator color={colors[color]} aria-hidden />}
-      {!isBusy && icon && <Icon name={icon} color={color} size={22} />}
+      {!isBusy && icon && !isTextLarge && (
+        <Icon name={icon} color={color} size={22} />
+      )}
       <AppText variant="value" color={color} style={styles.title}>
         {title}
       </AppText>

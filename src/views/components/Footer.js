@@ -1,7 +1,8 @@
 import {View} from 'react-native';
 
-import {spacing} from '../../assets/metrics';
+import {MAX_BAR_FONT_SCALE, spacing} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
+import {MaxFontScaleContext} from './MaxFontScaleContext';
 import {useBottomInset} from './useBottomInset';
 
 /** The bar that holds a screen's main action. `isPlain` suits a tab's screen. */
@@ -16,7 +17,9 @@ const Footer = ({isPlain = false, children}) => {
         {paddingBottom: Math.max(spacing.md, bottomInset)},
       ]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        {children}
+      </MaxFontScaleContext>
     </View>
   );
 };

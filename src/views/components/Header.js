@@ -6,6 +6,7 @@ import {MAX_BAR_FONT_SCALE, spacing} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import {useIsTextLarge} from './useIsTextLarge';
 
 const LEADING_BUTTONS = {
   back: {icon: 'arrow-left', label: 'Back'},
@@ -26,6 +27,7 @@ const Header = ({
   const styles = useStyles();
   const navigation = useNavigation();
   const {top} = useSafeAreaInsets();
+  const isTextLarge = useIsTextLarge();
   const leadingButton = LEADING_BUTTONS[leading];
   return (
     <View style={[styles.header, {paddingTop: top}]}>
@@ -40,7 +42,7 @@ const Header = ({
         <View style={[styles.titles, !leadingButton && styles.indentedTitles]}>
           <AppText
             role="heading"
-            variant="title"
+            variant={isTextLarge ? 'heading' : 'title'}
             color="onHeader"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}

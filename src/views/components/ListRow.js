@@ -7,10 +7,12 @@ import Badge from './Badge';
 import Icon from './Icon';
 import RoundIcon from './RoundIcon';
 import Touchable from './Touchable';
+import {useIsTextLarge} from './useIsTextLarge';
 
 /**
  * `badge` holds a Badge's props. `accessory` is a separate control at the end
- * of the row, which moves the badge below the title. A pressable row with neither shows a chevron.
+ * of the row, which moves the badge below the title. A pressable row with
+ * neither shows a chevron. Large text takes the room of the icon and the badge.
  */
 const ListRow = ({
   icon,
@@ -23,13 +25,15 @@ const ListRow = ({
   onPress,
 }) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const isBadgeBelow = Boolean(accessory) || isTextLarge;
   const bodyStyle = [styles.body, accessory && styles.bodyBeforeAccessory];
   const label = [title, subtitle, badge?.label].filter(Boolean).join(', ');
   const body = (
     <>
-      {icon && <RoundIcon name={icon} tone={iconTone} />}
+      {icon && !isTextLarge && <RoundIcon name={icon} tone={iconTone} />}
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={isTextLarge ? undefined : 2}>
           {title}
         </AppText>
         <View style={styles.details}>
@@ -42,10 +46,10 @@ const ListRow = ({
               {subtitle}
             </AppText>
           ) : null}
-          {badge && accessory && <Badge {...badge} />}
+          {badge && isBadgeBelow && <Badge {...badge} />}
         </View>
       </View>
-      {badge && !accessory && <Badge {...badge} />}
+      {badge && !isBadgeBelow && <Badge {...badge} />}
       {onPress && !badge && !accessory && (
         <Icon name="chevron-right" color="textSecondary" />
       )}

@@ -44,6 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   label: {flex: 1},
 });

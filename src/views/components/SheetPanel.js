@@ -7,7 +7,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {radius, spacing} from '../../assets/metrics';
+import {MAX_TITLE_FONT_SCALE, radius, spacing} from '../../assets/metrics';
 import {createStyleHook} from '../../assets/theme';
 import AppText from './AppText';
 import {useAnnouncement} from './useAnnouncement';
@@ -38,7 +38,11 @@ const SheetPanel = ({title, message, hasUnsavedText, onClose, children}) => {
             {paddingBottom: spacing.lg + bottom},
           ]}
         >
-          <AppText role="heading" variant="title" numberOfLines={3}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          >
             {title}
           </AppText>
           {message ? <AppText color="textSecondary">{message}</AppText> : null}

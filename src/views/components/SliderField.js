@@ -7,6 +7,7 @@ import AppText from './AppText';
 import DragSlider from './DragSlider';
 import FieldError from './FieldError';
 import NumberInput from './NumberInput';
+import {useIsTextLarge} from './useIsTextLarge';
 
 /**
  * A slider whose value can also be typed. `onChange` receives the value at the
@@ -30,6 +31,7 @@ const SliderField = ({
   // The slider jumps if its `value` prop changes during a drag, so the prop
   // stays at `startValue` until the drag ends.
   const [drag, setDrag] = useState(null);
+  const isTextLarge = useIsTextLarge();
   const clampedValue =
     typeof value === 'number' ? clampToRange(value, range) : range.min;
 
@@ -48,8 +50,11 @@ const SliderField = ({
 
   return (
     <View>
-      <View style={styles.heading}>
-        <AppText variant="label" style={styles.label}>
+      <View style={[styles.heading, isTextLarge && styles.wrappedHeading]}>
+        <AppText
+          variant="label"
+          style={isTextLarge ? styles.wrappedLabel : styles.label}
+        >
           {label}
         </AppText>
         <NumberInput
@@ -83,7 +88,9 @@ const SliderField = ({
 
 const styles = StyleSheet.create({
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  wrappedHeading: {flexWrap: 'wrap', justifyContent: 'flex-end'},
   label: {flex: 1},
+  wrappedLabel: {flexGrow: 1, flexShrink: 1},
 });
 
 export default SliderField;

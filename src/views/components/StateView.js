@@ -5,6 +5,7 @@ import {useColors} from '../../assets/theme';
 import AppText from './AppText';
 import RoundIcon from './RoundIcon';
 import {useAnnouncement} from './useAnnouncement';
+import {useIsTextLarge} from './useIsTextLarge';
 
 /**
  * An empty, loading, denied or failed state, centred in a Content or a list.
@@ -12,11 +13,12 @@ import {useAnnouncement} from './useAnnouncement';
  */
 const StateView = ({icon, tone, illustration, isLoading, title, message}) => {
   const colors = useColors();
+  const iconSize = useIsTextLarge() ? 64 : 104;
   useAnnouncement(title);
   return (
     <View aria-live="polite" style={styles.container}>
       {illustration}
-      {icon && <RoundIcon name={icon} tone={tone} size={104} />}
+      {icon && <RoundIcon name={icon} tone={tone} size={iconSize} />}
       {isLoading && <ActivityIndicator size="large" color={colors.selected} />}
       <View style={styles.texts}>
         {title ? (

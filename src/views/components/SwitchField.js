@@ -6,10 +6,13 @@ import AppText from './AppText';
 import FieldError from './FieldError';
 import Hint from './Hint';
 import Touchable from './Touchable';
+import {useIsTextLarge} from './useIsTextLarge';
 
 /** A switch whose whole row is the touch target, for use in gloves. */
 const SwitchField = ({label, hint, value, error, isDisabled, onChange}) => {
   const styles = useStyles();
+  const isTextLarge = useIsTextLarge();
+  const hintText = hint ? <Hint>{hint}</Hint> : null;
   return (
     <View>
       <Touchable
@@ -23,12 +26,13 @@ const SwitchField = ({label, hint, value, error, isDisabled, onChange}) => {
       >
         <View style={styles.texts}>
           <AppText variant="label">{label}</AppText>
-          {hint ? <Hint>{hint}</Hint> : null}
+          {!isTextLarge && hintText}
         </View>
         <View style={[styles.track, value && styles.checkedTrack]}>
           <View style={[styles.thumb, value && styles.checkedThumb]} />
         </View>
       </Touchable>
+      {isTextLarge && hintText}
       <FieldError message={error} />
     </View>
   );

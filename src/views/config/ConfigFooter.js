@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
-import {BUTTON_HEIGHT, MAX_BAR_FONT_SCALE, spacing} from '../../assets/metrics';
+import {BUTTON_HEIGHT, spacing} from '../../assets/metrics';
 import AppText from '../components/AppText';
 import Footer from '../components/Footer';
 import Hint from '../components/Hint';
@@ -27,11 +27,9 @@ const ConfigFooter = ({deviceId}) => {
           onPress={() => navigation.navigate('ConfigReview', {deviceId})}
           style={styles.review}
         >
-          <AppText variant="value" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {countText}
-          </AppText>
+          <AppText variant="value">{countText}</AppText>
           <View style={styles.link}>
-            <Hint maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>Review</Hint>
+            <Hint>Review</Hint>
             <Icon name="chevron-right" size={18} color="textSecondary" />
           </View>
         </Touchable>

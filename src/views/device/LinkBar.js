@@ -1,7 +1,12 @@
 import {ActivityIndicator, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 
-import {TOUCH_TARGET_SIZE, radius, spacing} from '../../assets/metrics';
+import {
+  MAX_BAR_FONT_SCALE,
+  TOUCH_TARGET_SIZE,
+  radius,
+  spacing,
+} from '../../assets/metrics';
 import {createStyleHook, useColors} from '../../assets/theme';
 import {cancelConnection} from '../../redux/actions/connectionActions';
 import {connectWithLocationCheck} from '../../redux/actions/locationActions';
@@ -12,9 +17,11 @@ import {
 } from '../../redux/reducers/connectionReducer';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
+import {MaxFontScaleContext} from '../components/MaxFontScaleContext';
 import Touchable from '../components/Touchable';
 import {formatRecentTime} from '../components/timeText';
 import {useAnnouncement} from '../components/useAnnouncement';
+import {useIsTextLarge} from '../components/useIsTextLarge';
 import {useNow} from '../components/useNow';
 
 const BUTTON_TITLES = {
@@ -30,6 +37,7 @@ const LinkBar = ({device}) => {
   const colors = useColors();
   const dispatch = useDispatch();
   const now = useNow();
+  const isTextLarge = useIsTextLarge();
   const phase = useSelector((state) => selectConnectionPhase(state, device.id));
   const errorCode = useSelector((state) => selectConnection(state).errorCode);
   const isConnecting = phase === 'connecting';
@@ -52,26 +60,27 @@ const LinkBar = ({device}) => {
     );
 
   return (
-    <View style={styles.bar}>
-      {isConnecting ? (
-        <ActivityIndicator color={colors.warning} />
-      ) : (
-        <Icon name="bluetooth-off" color="warning" />
-      )}
-      <View accessible role="alert" aria-live="polite" style={styles.texts}>
-        <AppText variant="value" color="warning">
-          {title}
-        </AppText>
-        {device.lastConnectedAt !== null && (
-          <AppText variant="secondary" color="warning">
-            Last read {formatRecentTime(device.lastConnectedAt, now)}
-          </AppText>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      <View style={styles.bar}>
+        {isConnecting && <ActivityIndicator color={colors.warning} />}
+        {!isConnecting && !isTextLarge && (
+          <Icon name="bluetooth-off" color="warning" />
         )}
+        <View accessible role="alert" aria-live="polite" style={styles.texts}>
+          <AppText variant="value" color="warning">
+            {title}
+          </AppText>
+          {device.lastConnectedAt !== null && (
+            <AppText variant="secondary" color="warning">
+              Last read {formatRecentTime(device.lastConnectedAt, now)}
+            </AppText>
+          )}
+        </View>
+        <Touchable onPress={handlePress} style={styles.button}>
+          <AppText variant="value">{BUTTON_TITLES[phase]}</AppText>
+        </Touchable>
       </View>
-      <Touchable onPress={handlePress} style={styles.button}>
-        <AppText variant="value">{BUTTON_TITLES[phase]}</AppText>
-      </Touchable>
-    </View>
+    </MaxFontScaleContext>
   );
 };
 

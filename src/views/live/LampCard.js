@@ -81,7 +81,11 @@ const LampCard = ({hasColour}) => {
           </AppText>
         </AppText>
         {cctK !== null && (
-          <AppText variant="secondary" color="onHeaderSecondary">
+          <AppText
+            variant="secondary"
+            color="onHeaderSecondary"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {cctK} K · {describeColour(cctK)}
           </AppText>
         )}

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 
-import {MAX_BAR_FONT_SCALE, spacing} from '../../assets/metrics';
+import {spacing} from '../../assets/metrics';
 import {selectStatus} from '../../redux/reducers/statusReducer';
 import AppText from '../components/AppText';
 import Icon from '../components/Icon';
@@ -35,9 +35,7 @@ const LiveStatusBar = () => {
           style={styles.item}
         >
           <Icon name={icon} size={20} color="textSecondary" />
-          <AppText variant="value" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-            {text}
-          </AppText>
+          <AppText variant="value">{text}</AppText>
         </View>
       ))}
     </View>

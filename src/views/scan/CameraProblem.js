@@ -1,9 +1,11 @@
 import {useDispatch} from 'react-redux';
 
+import {MAX_BAR_FONT_SCALE} from '../../assets/metrics';
 import {openAppSettings} from '../../redux/actions/permissionActions';
 import Banner from '../components/Banner';
 import Button from '../components/Button';
 import Content from '../components/Content';
+import {MaxFontScaleContext} from '../components/MaxFontScaleContext';
 import StateView from '../components/StateView';
 
 const DENIED_TEXTS = {
@@ -30,7 +32,9 @@ const CameraProblem = ({isDenied, isCompact}) => {
   };
   return isCompact ? (
     <Content>
-      <Banner {...problem} actions={isDenied ? [settingsAction] : []} />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <Banner {...problem} actions={isDenied ? [settingsAction] : []} />
+      </MaxFontScaleContext>
     </Content>
   ) : (
     <Content>
