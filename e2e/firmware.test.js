@@ -1,10 +1,11 @@
 const {launchBrowser, openApp} = require('./support/browser');
-const {scanOldController} = require('./support/oldController');
 const {signIn} = require('./support/signIn');
 const {
+  OLD_FIRMWARE_CODE,
   getPhone,
   openTab,
   press,
+  scanController,
   waitForText,
 } = require('./support/userActions');
 
@@ -25,7 +26,7 @@ test('an update from 1.79 makes permanent insect-friendly dimming selectable', a
     name: 'Permanent',
   });
   await signIn(page);
-  await scanOldController(page);
+  await scanController(page, OLD_FIRMWARE_CODE);
   await openInsectDimming(page);
   expect(await permanentOption.isDisabled()).toBe(true);
   await press(page, 'Back');

@@ -24,9 +24,11 @@ test('a saved profile reaches a colleague on another phone', async () => {
   const name = `Street ${randomUUID().slice(0, 8)}`;
   const rowName = new RegExp(`^${name}, 3 timers`);
 
-  const ownerPage = await openApp(browser);
-  await signIn(ownerPage, TEST_LOGINS.staff);
+  const ownerPage = await openApp(browser, {usesFirestore: true});
   await scanController(ownerPage);
+  await press(ownerPage, 'Back');
+  await signIn(ownerPage, TEST_LOGINS.staff);
+  await press(ownerPage, /^Connected to /);
   await press(ownerPage, 'More');
   await press(ownerPage, 'Save as profile');
   await enterText(ownerPage, 'Profile name', name);
@@ -35,7 +37,7 @@ test('a saved profile reaches a colleague on another phone', async () => {
   await openTab(ownerPage, 'Account');
   await waitForText(ownerPage, 'Everything is synced');
 
-  const colleaguePage = await openApp(browser);
+  const colleaguePage = await openApp(browser, {usesFirestore: true});
   await signIn(colleaguePage, TEST_LOGINS.colleague);
   await openTab(colleaguePage, 'Profiles');
   await press(colleaguePage, rowName);

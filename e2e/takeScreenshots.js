@@ -40,10 +40,7 @@ const listScenes = () =>
 
 const renderScene = async (browser, {flow, name, play}) => {
   const {width, height} = PHONES.at(-1);
-  const page = await openApp(browser, {
-    viewport: {width, height},
-    hasOwnDocuments: true,
-  });
+  const page = await openApp(browser, {viewport: {width, height}});
   const session = await page.context().newCDPSession(page);
   page.on('pageerror', (error) => {
     console.error(`${name}: ${error.stack}`);

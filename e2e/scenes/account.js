@@ -1,16 +1,27 @@
 const {TEST_LOGINS} = require('../../dev/testLogins');
+const {reloadApp} = require('../support/browser');
 const {signIn, submitSignIn} = require('../support/signIn');
 const {
   enterText,
   openTab,
   press,
+  setOnline,
+  waitForNoticeEnd,
   waitForText,
 } = require('../support/userActions');
 
-const setOnline = (page, isOnline) =>
-  page.evaluate((value) => window.services.network.setOnline(value), isOnline);
-
 module.exports = {
+  notSetUp: async (page, capture) => {
+    await page.addInitScript(() =>
+      window.addEventListener('servicescreated', ({detail: services}) => {
+        services.firebase = null;
+      }),
+    );
+    await reloadApp(page);
+    await openTab(page, 'Account');
+    await waitForText(page, 'Sign-in is not set up');
+    await capture('not-set-up');
+  },
   signedOut: async (page, capture) => {
     await openTab(page, 'Account');
     await capture('form');
@@ -45,5 +56,18 @@ module.exports = {
     await capture('pending');
     await press(page, 'Sign out');
     await capture('sign-out');
+    await press(page, 'Cancel');
+    await page.evaluate(() => {
+      window.services.firebase.documents.createDocument = () =>
+        Promise.reject(Object.assign(new Error('Refused'), {code: 'refused'}));
+    });
+    await setOnline(page, true);
+    await waitForText(page, '1 change refused');
+    await capture('refused-notice');
+    await waitForNoticeEnd(page);
+    await capture('refused');
+    await openTab(page, 'Profiles');
+    await press(page, /^Hauptverkehrsstraße/);
+    await capture('refused-profile');
   },
 };

@@ -1,15 +1,17 @@
 const {reloadApp} = require('../support/browser');
 const {
+  OLD_FIRMWARE_CODE,
   enterText,
   getPhone,
   openTab,
   press,
   scanController,
+  setFault,
+  waitForNoticeEnd,
   waitForText,
 } = require('../support/userActions');
 
 const PWM_CODE = 'POLELUX:1:RK-2603-00931:5EAJ1PY6CS0VZG4R';
-const OLD_FIRMWARE_CODE = 'POLELUX:1:PX-2519-04420:B8N2TW7HK3DQ9XMF';
 
 const openSection = (page, title) => press(page, new RegExp(`^${title},`));
 
@@ -101,12 +103,33 @@ module.exports = {
     await capture('unavailable');
     await press(page, 'Write to device');
     await capture('warnings');
-    await page.evaluate(() =>
-      window.services.bleManager.setFault('disconnectOnWrite'),
-    );
+    await setFault(page, 'disconnectOnWrite');
     await press(page, 'Write anyway');
     await waitForText(page, 'Your edits are kept');
     await capture('not-saved');
+  },
+
+  stoppedTimers: async (page, capture) => {
+    await openConfig(page, OLD_FIRMWARE_CODE);
+    await openSection(page, 'Timers');
+    await press(page, 'Add timer');
+    await press(page, 'Sunset', 'radio');
+    await press(page, 'Save timer');
+    await press(page, 'Use phone position');
+    await waitForText(page, 'today at');
+    await press(page, 'Save timer');
+    await press(page, 'Back');
+    await setFault(page, 'failStartTimers');
+    await press(page, /review$/);
+    await press(page, 'Write to device');
+    await waitForText(page, 'Saved, but the sun timers have not started');
+    await capture('timers-stopped-notice');
+    await waitForNoticeEnd(page);
+    await capture('timers-stopped');
+    await openTab(page, 'Live');
+    await page.evaluate(() => window.services.bleManager.dropLinks());
+    await waitForText(page, 'Reconnect before you leave');
+    await capture('timers-stopped-link-lost');
   },
 
   extremes: async (page, capture) => {

@@ -54,6 +54,27 @@ module.exports = {
     await capture('no-match');
   },
 
+  failedStore: async (page, capture) => {
+    await page.evaluate(() => {
+      window.services.keyValueStorage.setItem = () =>
+        Promise.reject(new Error('Disk full'));
+    });
+    await press(page, 'Add demo');
+    await waitForText(page, 'Not stored on this phone');
+    await capture('not-stored');
+  },
+
+  renderingError: async (page, capture) => {
+    await page.evaluate(() => {
+      window.services.clock.now = () => {
+        throw new Error('Injected rendering error');
+      };
+    });
+    await press(page, 'Add demo');
+    await waitForText(page, 'This screen could not be shown');
+    await capture('rendering-error');
+  },
+
   storage: async (page, capture) => {
     await restartWithRecord(page, 'device/damaged', '{"id":');
     await waitForText(page, 'A stored record is damaged');

@@ -1,16 +1,17 @@
 const {signIn} = require('../support/signIn');
 const {
+  SAMPLE_CODE,
   enterText,
   openTab,
   press,
   scanController,
+  showCode,
+  waitForNoticeEnd,
   waitForText,
 } = require('../support/userActions');
 
-// Offline, so that the run leaves nothing on the server.
-const openOverviewOffline = async (page) => {
+const openOverview = async (page) => {
   await signIn(page);
-  await page.evaluate(() => window.services.network.setOnline(false));
   await scanController(page);
   await openTab(page, 'Overview');
 };
@@ -30,7 +31,7 @@ module.exports = {
     await capture('photo-guest');
   },
   photo: async (page, capture) => {
-    await openOverviewOffline(page);
+    await openOverview(page);
     await press(page, /^Photo/);
     await setPickerOutcome(page, 'permissionDenied');
     await press(page, 'Take photo');
@@ -43,8 +44,37 @@ module.exports = {
     await waitForText(page, 'Photo not stored yet');
     await capture('photo-pending');
   },
+  sharing: async (page, capture) => {
+    await press(page, 'Scan QR');
+    await showCode(page, SAMPLE_CODE);
+    await press(page, 'Set location');
+    await waitForText(page, 'Saved to device');
+    await waitForNoticeEnd(page);
+    await press(page, 'Back');
+    await signIn(page);
+    await press(page, /^Connected to /);
+    await openTab(page, 'Overview');
+    await capture('not-shared');
+    await press(page, 'Share with colleagues');
+    await waitForText(page, 'Shared with your colleagues');
+    await openTab(page, 'Live');
+    await page.evaluate(() => {
+      const {installations} = window.serverDocuments;
+      const [id] = Object.keys(installations);
+      installations[id] = {
+        ...installations[id],
+        photoUrl: 'polelux-photo://other-phone',
+        updatedAt: Date.now(),
+      };
+    });
+    await openTab(page, 'Overview');
+    await waitForText(page, 'Photo is on another phone');
+    await capture('shared');
+    await press(page, /^Photo/);
+    await capture('photo-on-another-phone');
+  },
   location: async (page, capture) => {
-    await openOverviewOffline(page);
+    await openOverview(page);
     await press(page, /^Photo/);
     await press(page, 'Take photo');
     await press(page, 'Back');

@@ -1,4 +1,8 @@
 const {TEST_LOGINS} = require('../../dev/testLogins');
+const {
+  createProfileDocument,
+  storeServerDocuments,
+} = require('../support/serverDocuments');
 const {signIn} = require('../support/signIn');
 const {
   enterText,
@@ -6,19 +10,32 @@ const {
   openTab,
   press,
   scanController,
+  setFault,
+  setOnline,
+  waitForNoticeEnd,
   waitForText,
 } = require('../support/userActions');
 
 const PWM_CODE = 'POLELUX:1:RK-2603-00931:5EAJ1PY6CS0VZG4R';
 const SEEDED_PROFILE = /^Residential street, /;
 const LONG_NAME = 'Hauptverkehrsstraße Nord, Wintermonate';
+const DISTRICT_NAMES = ['Altstadt', 'Hafen', 'Industriegebiet Süd', 'Mitte'];
+
+const createProfiles = (count) =>
+  Object.fromEntries(
+    Array.from({length: count}, (_, index) => [
+      `profile-${index}`,
+      createProfileDocument({
+        name: `${DISTRICT_NAMES[index % DISTRICT_NAMES.length]} ${index + 1}`,
+        ownerId: index < 3 ? 'staff' : 'colleague',
+      }),
+    ]),
+  );
 
 const openSaveScreen = async (page) => {
   await press(page, 'More');
   await press(page, 'Save as profile');
 };
-
-const waitForNoticeEnd = (page) => page.waitForTimeout(6500);
 
 module.exports = {
   guest: async (page, capture) => {
@@ -46,12 +63,11 @@ module.exports = {
     await waitForText(page, 'No profiles saved');
     await capture('empty');
   },
-  // Offline, so that the run leaves nothing on the server.
   manage: async (page, capture) => {
     await signIn(page);
     await openTab(page, 'Account');
     await waitForText(page, 'Everything is synced');
-    await page.evaluate(() => window.services.network.setOnline(false));
+    await setOnline(page, false);
     await openTab(page, 'Profiles');
     await press(page, SEEDED_PROFILE);
     await capture('colleague');
@@ -80,6 +96,23 @@ module.exports = {
     await press(page, 'Apply to connected device');
     await capture('apply-with-edits');
   },
+  fullList: async (page, capture) => {
+    await storeServerDocuments(page, 'profiles', createProfiles(80));
+    await signIn(page);
+    await openTab(page, 'Profiles');
+    await waitForText(page, 'From colleagues');
+    await capture('full-list');
+  },
+  deleted: async (page, capture) => {
+    await signIn(page);
+    await openTab(page, 'Profiles');
+    await press(page, SEEDED_PROFILE);
+    await setOnline(page, false);
+    await page.evaluate(() => delete window.serverDocuments.profiles.sample);
+    await setOnline(page, true);
+    await waitForText(page, 'This profile has been deleted');
+    await capture('deleted');
+  },
   apply: async (page, capture) => {
     await signIn(page);
     await scanController(page, PWM_CODE);
@@ -89,15 +122,12 @@ module.exports = {
     await capture('choose');
     await press(page, SEEDED_PROFILE);
     await capture('apply-location-missing');
-    await page.evaluate(() => window.services.network.setOnline(false));
     await press(page, 'Use phone position');
     await getPhone(page)
       .getByText(/^\d+ changes$/)
       .evaluate((element) => element.scrollIntoView({block: 'center'}));
     await capture('apply-changes');
-    await page.evaluate(() =>
-      window.services.bleManager.setFault('disconnectOnWrite'),
-    );
+    await setFault(page, 'disconnectOnWrite');
     await press(page, 'Write to device');
     await waitForText(page, 'Write again');
     await waitForNoticeEnd(page);

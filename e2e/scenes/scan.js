@@ -46,6 +46,19 @@ module.exports = {
     await capture('wrong-key');
   },
 
+  moved: async (page, capture) => {
+    await page.evaluate(() =>
+      window.services.controllers[0].controls.setLocation({
+        lat: 53.55,
+        lon: 9.99,
+      }),
+    );
+    await press(page, 'Scan QR');
+    await showCode(page, SAMPLE_CODE);
+    await waitForText(page, 'Has this device moved?');
+    await capture('location-moved');
+  },
+
   connecting: async (page, capture) => {
     await setInRange(page, false);
     await press(page, 'Scan QR');

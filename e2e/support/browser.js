@@ -29,11 +29,11 @@ const announceServices = () =>
   });
 
 /**
- * Opens the preview as a fresh install. With `hasOwnDocuments` it shares nothing
- * through Firestore. The default viewport shows the development panel; a
- * phone's does not.
+ * Opens the preview as a fresh install, with server documents of its own unless
+ * `usesFirestore`. The default viewport shows the development panel; a phone's
+ * does not.
  */
-const openApp = async (browser, {hasOwnDocuments, ...contextOptions} = {}) => {
+const openApp = async (browser, {usesFirestore, ...contextOptions} = {}) => {
   const page = await browser.newPage({
     viewport: {width: 1000, height: 900},
     timezoneId: 'Europe/Berlin',
@@ -44,7 +44,7 @@ const openApp = async (browser, {hasOwnDocuments, ...contextOptions} = {}) => {
   // Without its socket, Metro cannot reload the page when a file is saved.
   await page.routeWebSocket(/.*/, () => {});
   await page.addInitScript(announceServices);
-  if (hasOwnDocuments) {
+  if (!usesFirestore) {
     await isolateServerDocuments(page);
   }
   await page.goto(PREVIEW_URL, {timeout: LOAD_TIMEOUT_MS});
