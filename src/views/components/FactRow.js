@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  value: {flexShrink: 1},
+  value: {flexShrink: 1, maxWidth: '100%'},
 });
 
 export default FactRow;

@@ -9,10 +9,13 @@ import RoundIcon from './RoundIcon';
 import Touchable from './Touchable';
 import {useIsTextLarge} from './useIsTextLarge';
 
+const PROBLEM_TONES = ['warning', 'error'];
+
 /**
  * `badge` holds a Badge's props. `accessory` is a separate control at the end
  * of the row, which moves the badge below the title. A pressable row with
- * neither shows a chevron. Large text takes the room of the icon and the badge.
+ * neither shows a chevron. With large text, the badge and the icon of a problem
+ * move below the title, and other icons are left out.
  */
 const ListRow = ({
   icon,
@@ -27,7 +30,11 @@ const ListRow = ({
   const styles = useStyles();
   const isTextLarge = useIsTextLarge();
   const isBadgeBelow = Boolean(accessory) || isTextLarge;
-  const bodyStyle = [styles.body, accessory && styles.bodyBeforeAccessory];
+  const bodyStyle = [
+    styles.body,
+    isTextLarge && styles.largeTextBody,
+    accessory && styles.bodyBeforeAccessory,
+  ];
   const label = [title, subtitle, badge?.label].filter(Boolean).join(', ');
   const body = (
     <>
@@ -37,6 +44,9 @@ const ListRow = ({
           {title}
         </AppText>
         <View style={styles.details}>
+          {isTextLarge && PROBLEM_TONES.includes(iconTone) && (
+            <Icon name={icon} color={iconTone} />
+          )}
           {subtitle ? (
             <AppText
               variant="secondary"
@@ -91,6 +101,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  largeTextBody: {gap: 0, paddingRight: spacing.sm},
   bodyBeforeAccessory: {paddingRight: 0},
   texts: {flex: 1, gap: 2},
   details: {
