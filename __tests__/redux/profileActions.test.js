@@ -41,6 +41,13 @@ test('profiles are listed by trimmed name', async () => {
   expect(listNames()).toEqual(['Ärztehaus', 'avenue', 'Park']);
 });
 
+test('numbers in names are listed in numeric order', async () => {
+  for (const name of ['Zone 13', 'Zone 5']) {
+    await saveNamedProfile(name);
+  }
+  expect(listNames()).toEqual(['Zone 5', 'Zone 13']);
+});
+
 test.each([
   ['', 'Enter a name'],
   ['   ', 'Enter a name'],

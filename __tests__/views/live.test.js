@@ -137,3 +137,13 @@ test('a screen reader adjusts the brightness in steps of 5 %', async () => {
 
   await expectOutput(95);
 });
+
+test('an invalid fade time holds back a preset and says why', async () => {
+  const services = await openLive(PWM_SAMPLE);
+  await enterText('Fade time in s', '90');
+
+  await press('25 %', 'radio');
+
+  expect(countRequests(services, COMMANDS.override)).toBe(0);
+  expect(screen.getByText('Correct the fade time first')).toBeOnTheScreen();
+});

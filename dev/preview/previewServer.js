@@ -1,3 +1,5 @@
+const {once} = require('node:events');
+const http = require('node:http');
 const {setTimeout: sleep} = require('node:timers/promises');
 const {startProcess} = require('../emulators/processGroups');
 const {checkPortIsFree} = require('../emulators/startEmulators');
@@ -14,6 +16,20 @@ const waitUntilServing = async () => {
   while (!(await isServing())) {
     await sleep(POLL_INTERVAL_MS);
   }
+};
+
+// The first request for the page's script builds it, which takes up to minutes.
+const buildBundle = async () => {
+  await waitUntilServing();
+  console.log('Building the preview...');
+  const html = await (await fetch(PREVIEW_URL)).text();
+  const [, scriptPath] = html.match(/<script src="([^"]+)"/);
+  // Unlike fetch, http.get has no timeout.
+  const [response] = await once(
+    http.get(new URL(scriptPath, PREVIEW_URL)),
+    'response',
+  );
+  await once(response.resume(), 'end');
 };
 
 /**
@@ -37,7 +53,7 @@ const startPreview = async ({output}) => {
   const failure = exitCode.then((code) => {
     throw new Error(`The preview server exited with code ${code}.`);
   });
-  await Promise.race([waitUntilServing(), failure]);
+  await Promise.race([buildBundle(), failure]);
   return {failure};
 };
 

@@ -47,9 +47,8 @@ export const deleteTimer = (deviceId, timerIndex) =>
 export const adoptControllerLocation =
   (deviceId, location) =>
   async (dispatch, getState, {clock}) => {
-    const previousLocation = getDeviceLocation(
-      selectDeviceById(getState(), deviceId),
-    );
+    const device = selectDeviceById(getState(), deviceId);
+    const previousLocation = device && getDeviceLocation(device);
     await dispatch(
       updateDevice(deviceId, {
         lat: location?.lat ?? null,

@@ -23,7 +23,9 @@ export const selectProfiles = createSelector(
       .map(([id, record]) => describeRecord(id, record, userId))
       .filter((profile) => profile !== null)
       .sort(
-        (a, b) => a.name.localeCompare(b.name) || a.createdAt - b.createdAt,
+        (a, b) =>
+          a.name.localeCompare(b.name, undefined, {numeric: true}) ||
+          a.createdAt - b.createdAt,
       ),
 );
 

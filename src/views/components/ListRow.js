@@ -40,9 +40,7 @@ const ListRow = ({
     <>
       {icon && !isTextLarge && <RoundIcon name={icon} tone={iconTone} />}
       <View style={styles.texts}>
-        <AppText variant="label" numberOfLines={isTextLarge ? undefined : 2}>
-          {title}
-        </AppText>
+        <AppText variant="label">{title}</AppText>
         <View style={styles.details}>
           {isTextLarge && PROBLEM_TONES.includes(iconTone) && (
             <Icon name={icon} color={iconTone} />

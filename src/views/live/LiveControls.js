@@ -60,7 +60,7 @@ const LiveControls = ({device, hasColour}) => {
 
   const getFieldProps = (name, value) => ({
     value: typed[name] ?? value,
-    error: errors[name],
+    error: errors[name] ?? (errors.fadeS && 'Correct the fade time first'),
     onType: (typedValue) => setTyped({[name]: typedValue}),
     onBlur: () => setTyped({}),
     onSubmit: () => {
