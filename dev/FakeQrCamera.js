@@ -7,8 +7,9 @@ const FRAMES_PER_CODE = 3;
 /** Returns a `QrCamera` component and `showCode`, which holds a code before it. */
 export const createFakeCamera = () => {
   const listeners = new Set();
+  let isAvailable = true;
 
-  const QrCamera = ({isActive, isTorchOn, onCode, style}) => {
+  const QrCamera = ({isActive, isTorchOn, onCode, onUnavailable, style}) => {
     const onCodeRef = useRef(onCode);
     useEffect(() => {
       onCodeRef.current = onCode;
@@ -21,6 +22,11 @@ export const createFakeCamera = () => {
       listeners.add(listener);
       return () => listeners.delete(listener);
     }, [isActive]);
+    useEffect(() => {
+      if (!isAvailable) {
+        onUnavailable();
+      }
+    }, [onUnavailable]);
     const backgroundColor = isTorchOn ? '#5B6580' : '#262F47';
     return <View testID="camera" style={[style, {backgroundColor}]} />;
   };
@@ -31,5 +37,9 @@ export const createFakeCamera = () => {
     }
   };
 
-  return {QrCamera, showCode, isActive: () => listeners.size > 0};
+  const setAvailable = (value) => {
+    isAvailable = value;
+  };
+
+  return {QrCamera, showCode, setAvailable, isActive: () => listeners.size > 0};
 };

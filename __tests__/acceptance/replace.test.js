@@ -51,7 +51,7 @@ const scanReplacement = async (services, {code}) => {
   await advanceTime(600);
 };
 
-test('a dead controller is replaced after its limitations were shown', async () => {
+test('an unreachable controller is replaced after its limitations were shown', async () => {
   const services = await openReplacement();
   const newController = getController(services, PWM_KIT);
   await scanReplacement(services, PWM_KIT);

@@ -1,7 +1,7 @@
 import {getDeviceId} from '../../src/controller/controllerCode';
 import {addDevice, updateDevice} from '../../src/redux/actions/deviceActions';
 import {
-  forgetInstallation,
+  removeInstallationRecord,
   publishInstallation,
   refreshInstallation,
 } from '../../src/redux/actions/installationActions';
@@ -51,7 +51,7 @@ const editDevice = async (target, changes) => {
 const removeDevice = async (target, shouldDeleteSharedRecord) => {
   target.dispatch(deviceRemoved(deviceId));
   await target.dispatch(
-    forgetInstallation({deviceId, shouldDeleteSharedRecord}),
+    removeInstallationRecord({deviceId, shouldDeleteSharedRecord}),
   );
   await target.sync();
 };
@@ -128,7 +128,10 @@ test('the demo device produces no request', async () => {
   await phone.dispatch(publishInstallation(demoId));
   await phone.dispatch(refreshInstallation(demoId));
   await phone.dispatch(
-    forgetInstallation({deviceId: demoId, shouldDeleteSharedRecord: true}),
+    removeInstallationRecord({
+      deviceId: demoId,
+      shouldDeleteSharedRecord: true,
+    }),
   );
   expect(phone.select(selectPendingCount)).toBe(0);
   expect(phone.proxy.requestUrls).toEqual([]);
@@ -243,7 +246,7 @@ describe('two phones of one owner', () => {
     expect(phone.select(selectDeviceById, deviceId).name).toBe('Later');
   });
 
-  test('an edit from before a deletion does not revive the record', async () => {
+  test('an edit from before a deletion does not recreate the record', async () => {
     await secondPhone.dispatch(refreshInstallation(deviceId));
     phone.network.setOnline(false);
     await editDevice(phone, {name: 'Earlier'});

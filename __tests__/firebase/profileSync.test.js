@@ -177,7 +177,7 @@ describe('an unreachable or slow server', () => {
     expect(await readServerNames()).toEqual(['New name']);
   });
 
-  test('a download that started before a deletion does not revive the profile', async () => {
+  test('a download that started before a deletion does not recreate the profile', async () => {
     const profileId = await saveSyncedProfile('Street A');
     const stall = phone.proxy.stallReply(QUERY_REQUEST);
     const pass = phone.sync();
@@ -254,7 +254,7 @@ describe('two phones of one owner', () => {
       await expectNamesEverywhere(['Later']);
     });
 
-    test('a later rename does not revive a deleted profile', async () => {
+    test('a later rename does not recreate a deleted profile', async () => {
       await phone.dispatch(deleteProfile(profileId));
       await secondPhone.dispatch(renameProfile(profileId, 'Later'));
       await syncInOrder(getPhones());
@@ -288,7 +288,7 @@ describe('two phones of one owner', () => {
     expect(phone.select(selectNotice)).toBeNull();
   });
 
-  test('repeating a creation whose reply was lost does not revive the profile', async () => {
+  test('repeating a creation whose reply was lost does not recreate the profile', async () => {
     phone.proxy.dropReplies(WRITE_REQUEST);
     const lostReplyId = await saveSyncedProfile('Street B');
     phone.network.setOnline(false);

@@ -104,7 +104,7 @@ describe('on all day', () => {
     ]);
   });
 
-  test('a gated lamp that burns through polar night needs no warning', () => {
+  test('a gated lamp that stays on through polar night needs no warning', () => {
     expect(
       listWarnings(
         buildConfig({daylightGate: {idle: true}}),

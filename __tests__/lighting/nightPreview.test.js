@@ -164,7 +164,7 @@ describe('yearly energy', () => {
     ).toBeCloseTo(0);
   });
 
-  test('burning by day gives a negative saving', () => {
+  test('staying on by day gives a negative saving', () => {
     expect(estimateEnergy({config: buildConfig()}).savingPct).toBeLessThan(
       -100,
     );

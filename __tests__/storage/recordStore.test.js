@@ -80,6 +80,17 @@ describe.each([
     ]);
   });
 
+  test('is not overwritten after a full disk prevented its move', async () => {
+    const {collection, keyValueStorage} = createCollection(entries);
+    keyValueStorage.setFailing(true);
+    await collection.get('a');
+    keyValueStorage.setFailing(false);
+
+    await collection.set('a', {heightM: 6});
+
+    expect([...keyValueStorage.entries.values()]).toContain(text);
+  });
+
   test('is reported once', async () => {
     const {collection, onCorruptRecord} = createCollection(entries);
 

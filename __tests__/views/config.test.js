@@ -260,6 +260,9 @@ describe('sections', () => {
       await press('Done');
     };
 
+    await openSection('Start');
+    await enterText('Colour temperature in K', '2500');
+    await press('Done');
     await fillSection('Sensor', ['Presence sensor', 'switch'], {
       'Brightness in %': '90',
       'Colour temperature in K': '4000',
@@ -286,6 +289,7 @@ describe('sections', () => {
     await press('Write to device');
 
     expect(controller.getState().config).toMatchObject({
+      start: {cctK: 2500},
       sensor: {
         enabled: true,
         level: 90,

@@ -44,3 +44,15 @@ test('a damaged record is reported', async () => {
 
   expect(screen.getByText('A stored record is damaged')).toBeOnTheScreen();
 });
+
+test('a failed start-up can be retried', async () => {
+  const services = createScreenServices();
+  services.keyValueStorage.setFailing(true);
+  await renderApp(services);
+  expect(screen.getByText('Stored data could not be opened')).toBeOnTheScreen();
+  services.keyValueStorage.setFailing(false);
+
+  await press('Try again');
+
+  expect(screen.getByText(/^No devices yet/)).toBeOnTheScreen();
+});

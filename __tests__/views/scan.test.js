@@ -92,3 +92,23 @@ test('a typed key that the controller refuses is kept for correction', async () 
 
   expect(screen.getByLabelText('Key')).toHaveDisplayValue('7K3M9QXD2HFT8WNA');
 });
+
+test('the torch button switches the camera torch on', async () => {
+  const services = await renderApp();
+  await press('Scan QR');
+
+  await press('Turn torch on');
+
+  expect(
+    screen.UNSAFE_getByType(services.camera.QrCamera).props.isTorchOn,
+  ).toBe(true);
+});
+
+test('a phone without a working camera is told to type the code', async () => {
+  const services = await renderApp();
+  services.camera.setAvailable(false);
+
+  await press('Scan QR');
+
+  expect(screen.getByText('The camera is not available')).toBeOnTheScreen();
+});

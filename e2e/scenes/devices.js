@@ -75,6 +75,22 @@ module.exports = {
     await capture('rendering-error');
   },
 
+  failedStartup: async (page, capture) => {
+    await page.addInitScript(() => {
+      const {prototype} = window.Storage;
+      const {getItem} = prototype;
+      prototype.getItem = function (key) {
+        if (key === 'formatVersion') {
+          throw new Error('Injected read error');
+        }
+        return getItem.call(this, key);
+      };
+    });
+    await page.reload();
+    await waitForText(page, 'Stored data could not be opened');
+    await capture('failed-startup');
+  },
+
   storage: async (page, capture) => {
     await restartWithRecord(page, 'device/damaged', '{"id":');
     await waitForText(page, 'A stored record is damaged');

@@ -97,6 +97,22 @@ module.exports = {
     await capture('failed-tab');
   },
 
+  superseded: async (page, capture) => {
+    await startUpdate(page);
+    await waitForText(page, 'restarting');
+    await page.evaluate(() =>
+      window.services.bleManager.setState('PoweredOff'),
+    );
+    await waitForText(page, 'The update needs a reconnect to finish');
+    await page.evaluate(async () => {
+      await window.services.controllers[2].controls.setFirmware('1.82');
+      window.services.bleManager.setState('PoweredOn');
+    });
+    await press(page, 'Reconnect and finish');
+    await waitForText(page, 'was superseded');
+    await capture('superseded');
+  },
+
   pending: async (page, capture) => {
     await startUpdate(page);
     await waitForText(page, 'restarting');

@@ -59,6 +59,13 @@ module.exports = {
     await capture('location-moved');
   },
 
+  unavailable: async (page, capture) => {
+    await page.evaluate(() => window.services.camera.setAvailable(false));
+    await press(page, 'Scan QR');
+    await waitForText(page, 'The camera is not available');
+    await capture('camera-unavailable');
+  },
+
   connecting: async (page, capture) => {
     await setInRange(page, false);
     await press(page, 'Scan QR');

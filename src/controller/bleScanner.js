@@ -3,18 +3,19 @@ import {createBleScan} from './bleScan';
 import {rejectOnAbort} from './cancellation';
 import {parseSerial} from './controllerCode';
 
-// A device heard this recently is connected to without another scan.
-const MAX_SIGHTING_AGE_MS = 30000;
+// A device that advertised this recently is connected to without another scan.
+const MAX_SCAN_RESULT_AGE_MS = 30000;
 
 /** Shares the one scan between the nearby list and the search for a serial. */
 export const createBleScanner = (getBleManager) => {
   const watchers = new Set();
-  const sightingsBySerial = new Map();
+  const scanResultsBySerial = new Map();
   let stateSubscription = null;
   let adapterState = 'Unknown';
   let isPaused = false;
 
-  const isRecent = ({time}) => performance.now() - time <= MAX_SIGHTING_AGE_MS;
+  const isRecent = ({time}) =>
+    performance.now() - time <= MAX_SCAN_RESULT_AGE_MS;
 
   const reportError = (error) => {
     if (error !== null) {
@@ -26,7 +27,7 @@ export const createBleScanner = (getBleManager) => {
     // `name` is cached by the system and can be another controller's.
     const serial = parseSerial(localName);
     if (serial !== null) {
-      sightingsBySerial.set(serial, {deviceId: id, time: performance.now()});
+      scanResultsBySerial.set(serial, {deviceId: id, time: performance.now()});
       [...watchers].forEach(({onAdvertisement}) =>
         onAdvertisement({serial, rssi}),
       );
@@ -45,9 +46,9 @@ export const createBleScanner = (getBleManager) => {
     stateSubscription?.remove();
     stateSubscription = null;
     adapterState = 'Unknown';
-    sightingsBySerial.forEach((sighting, serial) => {
-      if (!isRecent(sighting)) {
-        sightingsBySerial.delete(serial);
+    scanResultsBySerial.forEach((scanResult, serial) => {
+      if (!isRecent(scanResult)) {
+        scanResultsBySerial.delete(serial);
       }
     });
   };
@@ -97,11 +98,11 @@ export const createBleScanner = (getBleManager) => {
 
   /** Resolves to ble-plx's id of the device that advertises `serial`. */
   const findDeviceId = async (serial, signal) => {
-    const sighting = sightingsBySerial.get(serial);
-    if (sighting === undefined || !isRecent(sighting)) {
+    const scanResult = scanResultsBySerial.get(serial);
+    if (scanResult === undefined || !isRecent(scanResult)) {
       await waitForAdvertisement(serial, signal);
     }
-    return sightingsBySerial.get(serial).deviceId;
+    return scanResultsBySerial.get(serial).deviceId;
   };
 
   /** Runs `task` with the scan stopped, if the limit on starts allows a stop. */
@@ -120,6 +121,6 @@ export const createBleScanner = (getBleManager) => {
     watchNearby,
     findDeviceId,
     runWithScanPaused,
-    forgetSighting: (serial) => sightingsBySerial.delete(serial),
+    removeScanResult: (serial) => scanResultsBySerial.delete(serial),
   };
 };

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {getPermanentError, getStateError} from './bleErrors';
 import {openBleLink} from './bleLink';
 import {createBleScanner} from './bleScanner';
@@ -37,7 +38,8 @@ const throwIfPermanent = (error) => {
  */
 export const createBleConnector = (getBleManager) => {
   const scanner = createBleScanner(getBleManager);
-  let lastOpening = Promise.resolve();
+  // A cancelled attempt disconnects its device, so it has to finish before the next.
+  const runInOrder = pLimit(1);
 
   const connectWithRetries = async ({serial, signal, onProgress}) => {
     const bleManager = getBleManager();
@@ -54,19 +56,15 @@ export const createBleConnector = (getBleManager) => {
       } catch (error) {
         throwIfPermanent(error);
         // The controller may have left or changed its address.
-        scanner.forgetSighting(serial);
+        scanner.removeScanResult(serial);
         await waitForDelay(RETRY_DELAY_MS, signal);
       }
     }
   };
 
   /** Keeps trying until `signal` aborts or an error needs the user's action. */
-  const openTransport = (parameters) => {
-    // A cancelled attempt disconnects its device, so it has to finish first.
-    const opening = lastOpening.then(() => connectWithRetries(parameters));
-    lastOpening = opening.catch(() => {});
-    return opening;
-  };
+  const openTransport = (parameters) =>
+    runInOrder(connectWithRetries, parameters);
 
   return {openTransport, watchNearby: scanner.watchNearby};
 };

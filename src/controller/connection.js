@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {createCoalescingSender} from './coalescingSender';
 import {ControllerError} from './controllerError';
 import {readAll, sendStartTimers} from './lightingCommands';
@@ -28,7 +29,7 @@ export const createConnection = ({
   let isPollingEnabled = isInitiallyPolling;
   let isExclusive = false;
   let pendingTaskCount = 0;
-  let lastTask = Promise.resolve();
+  const runInOrder = pLimit(1);
 
   const updatePolling = () =>
     poller.setEnabled(isOpen && isPollingEnabled && pendingTaskCount === 0);
@@ -53,8 +54,7 @@ export const createConnection = ({
     pendingTaskCount += 1;
     updatePolling();
     // An override that is still waiting must not follow the write that ends it.
-    const result = lastTask.then(overrideSender.waitUntilIdle).then(task);
-    lastTask = result.catch(() => {});
+    const result = runInOrder(() => overrideSender.waitUntilIdle().then(task));
     try {
       return await result;
     } finally {

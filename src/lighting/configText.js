@@ -83,3 +83,7 @@ export const describeConfig = (config) =>
       .filter(({isInUse}) => isInUse)
       .map(({label, value}) => ({label, value})),
   }));
+
+/** Returns "DALI · broadcast · DT8 · temperature probe on". */
+export const describeWiring = (config) =>
+  `${summarizeSection('output', config)} · temperature probe ${config.temp.ntcEnabled ? 'on' : 'off'}`;

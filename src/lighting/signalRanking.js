@@ -1,6 +1,6 @@
 // Successive readings of a stationary controller differ by about 10 dB.
 const SMOOTHING_FACTOR = 0.25;
-const OVERTAKE_MARGIN_DB = 5;
+const RANK_HYSTERESIS_DB = 5;
 const WEAKEST_RSSI = -100;
 const LEVEL_THRESHOLDS = [-85, -70];
 
@@ -20,23 +20,23 @@ export const getSignalLevel = (rssi) =>
   LEVEL_THRESHOLDS.filter((threshold) => rssi >= threshold).length;
 
 /**
- * Orders `sightings` (`{serial, rssi}`) strongest first. One passes another of
+ * Orders `scanResults` (`{serial, rssi}`) strongest first. One passes another of
  * `previousSerials` only if it is clearly stronger, so noise swaps no rows.
  */
-export const rankSightings = (sightings, previousSerials) => {
+export const rankScanResults = (scanResults, previousSerials) => {
   const getPreviousIndex = ({serial}) =>
     previousSerials.includes(serial)
       ? previousSerials.indexOf(serial)
       : previousSerials.length;
-  const candidates = [...sightings].sort(
+  const candidates = [...scanResults].sort(
     (a, b) => getPreviousIndex(a) - getPreviousIndex(b) || b.rssi - a.rssi,
   );
   const ranking = [];
-  for (const sighting of candidates) {
+  for (const scanResult of candidates) {
     const index = ranking.findIndex(
-      ({rssi}) => sighting.rssi > rssi + OVERTAKE_MARGIN_DB,
+      ({rssi}) => scanResult.rssi > rssi + RANK_HYSTERESIS_DB,
     );
-    ranking.splice(index === -1 ? ranking.length : index, 0, sighting);
+    ranking.splice(index === -1 ? ranking.length : index, 0, scanResult);
   }
   return ranking;
 };

@@ -47,3 +47,11 @@ export const formatWeekdays = (weekdays) => {
 
 /** Joins the parts that are not false, null or empty. */
 export const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+const NUMBER_AND_UNIT = /(\d) (%|°C|(?:K|W|s|min|m|km|kB|kWh)\b)/g;
+
+/** Keeps "3000 K" on one line, with a no-break space. */
+export const bindUnits = (text) => text.replace(NUMBER_AND_UNIT, '$1\u00A0$2');
+
+export const formatChangeCount = (count) =>
+  count === 1 ? '1 change' : `${count || 'No'} changes`;

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import {Linking, Platform} from 'react-native';
 import {
   checkMultiple,
@@ -56,15 +57,10 @@ const promptIfDenied = async (name) => {
   return name === 'bluetooth' && status === 'unavailable' ? 'granted' : status;
 };
 
-let lastRequest = Promise.resolve();
-
 // Android cancels a request made while another prompt is open, and the library
 // reports that as 'blocked', so requests run in sequence.
-const requestPermission = (name) => {
-  const result = lastRequest.then(() => promptIfDenied(name));
-  lastRequest = result.catch(() => {});
-  return result;
-};
+const runInOrder = pLimit(1);
+const requestPermission = (name) => runInOrder(promptIfDenied, name);
 
 /**
  * `check` and `request` take 'camera', 'bluetooth' or 'location' and resolve to

@@ -3,6 +3,7 @@ import moment from 'moment';
 import {KIND_LABELS} from '../lighting/infoSchema';
 import {formatLocation} from '../lighting/location';
 import {joinParts} from '../lighting/valueText';
+import {bindUnits} from '../lighting/valueText';
 import {html} from './html';
 import {RESULT_LABELS} from './luminaire';
 import {describeSettings} from './settingsText';
@@ -56,10 +57,6 @@ const renderIdentity = (luminaire, photoUri) => {
     </table>
     ${photoUri ? html`<img src="${photoUri}" alt="Installation photo" />` : null}`;
 };
-
-// Keeps a number and its unit on one line.
-const bindUnits = (text) =>
-  text.replace(/(\d) (?=%|K|°C|s\b|min\b)/g, '$1\u00A0');
 
 const renderSettings = ({config, profileName}) => {
   if (config === null) {

@@ -25,7 +25,7 @@ const chunkSchema = z.object({
   sha: z.optional(bytesSchema),
 });
 
-const refuse = (name) => ({
+const createErrorReply = (name) => ({
   err: {group: GROUPS.image, rc: IMAGE_RESULT_CODES[name]},
 });
 
@@ -75,13 +75,13 @@ export const createImageGroup = ({hardware}) => {
   const markForTest = async (imageHash) => {
     const {isConfirmed, spare} = getSlots();
     if (imageHash === getRunningHash(hardware.getState())) {
-      return refuse('testOnActiveSlot');
+      return createErrorReply('testOnActiveSlot');
     }
     if (imageHash !== spare?.imageHash) {
-      return refuse('hashNotFound');
+      return createErrorReply('hashNotFound');
     }
     if (!isConfirmed) {
-      return refuse('alreadyPending');
+      return createErrorReply('alreadyPending');
     }
     await updateSlots({spare: {...spare, isPending: true}});
     return readState();
@@ -89,7 +89,7 @@ export const createImageGroup = ({hardware}) => {
 
   const confirmRunningImage = async () => {
     if (getSlots().spare?.isPending) {
-      return refuse('alreadyPending');
+      return createErrorReply('alreadyPending');
     }
     await updateSlots({isConfirmed: true});
     return readState();
@@ -97,7 +97,7 @@ export const createImageGroup = ({hardware}) => {
 
   const eraseSlot = async () => {
     if (isSwapDue(getSlots())) {
-      return refuse('noFreeSlot');
+      return createErrorReply('noFreeSlot');
     }
     upload = null;
     await updateSlots({spare: null});
@@ -127,13 +127,13 @@ export const createImageGroup = ({hardware}) => {
 
   const startUpload = async ({len, sha, data}) => {
     if (len === undefined || data.length < IMAGE_HEADER_SIZE) {
-      return refuse('badHeader');
+      return createErrorReply('badHeader');
     }
     if (!hasImageMagic(data)) {
-      return refuse('badMagic');
+      return createErrorReply('badMagic');
     }
     if (len > SLOT_SIZE) {
-      return refuse('tooLarge');
+      return createErrorReply('tooLarge');
     }
     const fileHash = sha === undefined ? null : bytesToHex(sha);
     if (fileHash !== null && fileHash === upload?.fileHash) {

@@ -11,11 +11,11 @@ export const getFadeOutput = ({from, to, startTime, durationMs}, time) => {
   if (durationMs === 0 || time >= startTime + durationMs) {
     return to;
   }
-  const interpolate = (fromValue, toValue) =>
+  const interpolateValue = (fromValue, toValue) =>
     fromValue + ((toValue - fromValue) * (time - startTime)) / durationMs;
   return {
-    level: interpolate(from.level, to.level),
-    cctK: to.cctK === null ? null : interpolate(from.cctK, to.cctK),
+    level: interpolateValue(from.level, to.level),
+    cctK: to.cctK === null ? null : interpolateValue(from.cctK, to.cctK),
   };
 };
 

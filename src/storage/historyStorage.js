@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import {createHistoryConfigs} from './historyConfigs';
 import {
   historyEntrySchema,
@@ -26,14 +28,11 @@ export const createHistoryStorage = (recordStore) => {
   const index = createHistoryIndex(recordStore, pages);
 
   // An operation spans several keys, so operations must not interleave.
-  let lastOperation = Promise.resolve();
+  const runInOrder = pLimit(1);
   const serialize =
     (operation) =>
-    (...parameters) => {
-      const result = lastOperation.then(() => operation(...parameters));
-      lastOperation = result.catch(() => {});
-      return result;
-    };
+    (...parameters) =>
+      runInOrder(operation, ...parameters);
 
   const countEntriesBefore = async (pageIndex) =>
     (await pages.listIndexes()).filter((other) => other < pageIndex).length *

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 const FORMAT_VERSION = 1;
 
 const FORMAT_VERSION_KEY = 'formatVersion';
@@ -21,7 +23,9 @@ export class NewerFormatError extends Error {
  */
 export const createRecordStore = ({keyValueStorage, onCorruptRecord}) => {
   let isFormatChecked = false;
-  let lastOperation = Promise.resolve();
+  const runInOrder = pLimit(1);
+  // Corrupt records that are still under their own key, as text by key.
+  const corruptTexts = new Map();
 
   const checkFormatVersion = async () => {
     const storedVersion = await keyValueStorage.getItem(FORMAT_VERSION_KEY);
@@ -33,28 +37,22 @@ export const createRecordStore = ({keyValueStorage, onCorruptRecord}) => {
     isFormatChecked = true;
   };
 
-  const enqueueOperation = (operation) => {
-    const result = lastOperation.then(async () => {
+  const enqueueOperation = (operation) =>
+    runInOrder(async () => {
       if (!isFormatChecked) {
         await checkFormatVersion();
       }
       return operation();
     });
-    // The caller receives the rejection; it must not block later operations.
-    lastOperation = result.catch(() => {});
-    return result;
-  };
 
-  const quarantineRecord = async (key, text) => {
-    onCorruptRecord(key);
-    try {
+  const quarantineIfCorrupt = async (key) => {
+    if (corruptTexts.has(key)) {
       await keyValueStorage.setItem(
         `${CORRUPT_KEY_PREFIX}${key}/${Date.now()}`,
-        text,
+        corruptTexts.get(key),
       );
       await keyValueStorage.removeItem(key);
-    } catch {
-      // On a full disk the record stays under its key, and the next read retries.
+      corruptTexts.delete(key);
     }
   };
 
@@ -78,7 +76,10 @@ export const createRecordStore = ({keyValueStorage, onCorruptRecord}) => {
       for (const [key, text] of pairs.filter((pair) => pair[1] !== null)) {
         const record = parseRecord(text, schema);
         if (record === undefined) {
-          await quarantineRecord(key, text);
+          onCorruptRecord(key);
+          corruptTexts.set(key, text);
+          // On a full disk it stays, and the next read or write tries again.
+          await quarantineIfCorrupt(key).catch(() => {});
         } else {
           recordsById[key.slice(prefix.length)] = record;
         }
@@ -100,9 +101,10 @@ export const createRecordStore = ({keyValueStorage, onCorruptRecord}) => {
       getAll: () => enqueueOperation(async () => readRecords(await readIds())),
       getIds: () => enqueueOperation(readIds),
       set: (id, record) =>
-        enqueueOperation(() =>
-          keyValueStorage.setItem(prefix + id, JSON.stringify(record)),
-        ),
+        enqueueOperation(async () => {
+          await quarantineIfCorrupt(prefix + id);
+          await keyValueStorage.setItem(prefix + id, JSON.stringify(record));
+        }),
       remove: (id) =>
         enqueueOperation(() => keyValueStorage.removeItem(prefix + id)),
     };

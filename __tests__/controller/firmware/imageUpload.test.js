@@ -141,7 +141,7 @@ test.each([
   ['flashError', 1, () => rejectWith('rejected', {group: 1, rc: 12})],
   ['imageTooLarge', 1, () => rejectWith('rejected', {group: 1, rc: 30})],
   ['imageRefused', 1, () => rejectWith('rejected', {rc: 12})],
-])('gives up with %s after %i attempts', async (code, count, sendChunk) => {
+])('rejects with %s after %i attempts', async (code, count, sendChunk) => {
   const client = await openInterceptedClient((chunk, send) =>
     chunk.off === 0 ? send(chunk) : sendChunk(chunk, send),
   );

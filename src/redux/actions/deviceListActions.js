@@ -6,7 +6,10 @@ import {showNotice} from '../reducers/noticeReducer';
 import {getScannedKeyName} from './batchActions';
 import {disconnectDevice} from './connectionActions';
 import {addDevice, updateDevice} from './deviceActions';
-import {forgetInstallation, publishInstallation} from './installationActions';
+import {
+  removeInstallationRecord,
+  publishInstallation,
+} from './installationActions';
 import {retryPendingPhotos, selectPendingCopyTarget} from './photoActions';
 import {persist} from './storageActions';
 
@@ -51,7 +54,9 @@ const deleteDevice =
       await storage.devices.remove(deviceId);
     };
     await dispatch(persist(deleteStoredData()));
-    await dispatch(forgetInstallation({deviceId, shouldDeleteSharedRecord}));
+    await dispatch(
+      removeInstallationRecord({deviceId, shouldDeleteSharedRecord}),
+    );
   };
 
 /**

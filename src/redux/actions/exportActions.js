@@ -87,12 +87,12 @@ const reportExportFailure = ({title, message}) =>
  * `{format: 'pdf' | 'csv' | 'geoJson', delimiter, shouldIncludePhotos}`.
  */
 export const shareReport = (report, options) => async (dispatch, getState) => {
-  const obstacle =
+  const refusal =
     selectSession(getState()) === null
       ? {title: 'Sign in to export', message: 'This needs a staff account.'}
       : findExceededLimit(report, options);
-  if (obstacle !== null) {
-    dispatch(reportExportFailure(obstacle));
+  if (refusal !== null) {
+    dispatch(reportExportFailure(refusal));
     return;
   }
   try {

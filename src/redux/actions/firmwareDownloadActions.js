@@ -48,7 +48,7 @@ const readVerifiedImage =
   };
 
 const downloadFile =
-  ({fileUrl, sizeBytes, sha256}, {signal, onPercent}) =>
+  ({fileUrl, sizeBytes, sha256}, {signal, reportProgress}) =>
   async (dispatch, getState, {downloads, network}) => {
     if (sizeBytes > MAX_RELEASE_BYTES) {
       const message = `sizeBytes ${sizeBytes} exceeds ${MAX_RELEASE_BYTES}`;
@@ -64,7 +64,7 @@ const downloadFile =
         maxBytes: sizeBytes,
         signal,
         onProgress: (receivedBytes) =>
-          onPercent(Math.floor((receivedBytes * 100) / sizeBytes)),
+          reportProgress(Math.floor((receivedBytes * 100) / sizeBytes)),
       })
       .catch((cause) => {
         throw TRANSFER_ERROR_CODES.includes(cause.code)
@@ -78,14 +78,14 @@ const downloadImage =
   async (dispatch, getState, {storage, clock}) => {
     const {sha256} = release;
     let isSettled = false;
-    const onPercent = (percent) => {
+    const reportProgress = (percent) => {
       if (!isSettled) {
         dispatch(downloadChanged({sha256, phase: 'downloading', percent}));
       }
     };
-    onPercent(0);
+    reportProgress(0);
     try {
-      await dispatch(downloadFile(release, {signal, onPercent}));
+      await dispatch(downloadFile(release, {signal, reportProgress}));
       const image = await dispatch(readVerifiedImage(release));
       const record = {downloadedAt: clock.now()};
       await dispatch(persist(storage.firmware.downloads.set(sha256, record)));

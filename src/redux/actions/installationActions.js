@@ -91,7 +91,7 @@ export const retractLocation =
  * Drops this phone's copy of a removed device's record. The shared record is
  * deleted only if `shouldDeleteSharedRecord` is set and the user owns it.
  */
-export const forgetInstallation =
+export const removeInstallationRecord =
   ({deviceId, shouldDeleteSharedRecord}) =>
   async (dispatch, getState, {clock, storage}) => {
     await dispatch(loadRecords(INSTALLATIONS));

@@ -3,7 +3,7 @@ import isEqual from 'fast-deep-equal';
 import {getDeviceId} from '../../controller/controllerCode';
 import {
   getSignalLevel,
-  rankSightings,
+  rankScanResults,
   smoothRssi,
 } from '../../lighting/signalRanking';
 import {DEMO_SERIAL} from '../../simulator/demoDevice';
@@ -18,12 +18,12 @@ import {requireBluetoothPermission} from './connectionActions';
 import {checkPermission} from './permissionActions';
 
 const UPDATE_INTERVAL_MS = 1000;
-const MAX_SIGHTING_AGE_MS = 10000;
+const MAX_SCAN_RESULT_AGE_MS = 10000;
 
-const publishSightings = (sightings) => (dispatch, getState) => {
+const publishScanResults = (scanResults) => (dispatch, getState) => {
   const previousControllers = selectNearbyControllers(getState());
-  const controllers = rankSightings(
-    sightings,
+  const controllers = rankScanResults(
+    scanResults,
     previousControllers.map(({serial}) => serial),
   ).map(({id, serial, rssi}) => ({
     id,
@@ -36,18 +36,18 @@ const publishSightings = (sightings) => (dispatch, getState) => {
 };
 
 // Advertisements arrive many times a second, so they reach the store in batches.
-const collectSightings =
+const collectScanResults =
   () =>
   (dispatch, getState, {bleConnector, clock}) => {
-    const sightingsBySerial = new Map();
+    const scanResultsBySerial = new Map();
     const stopWatching = bleConnector.watchNearby({
       onAdvertisement: ({serial, rssi}) => {
         // Opening this serial would connect to the demo, not to the advertiser.
         if (serial === DEMO_SERIAL) {
           return;
         }
-        const previous = sightingsBySerial.get(serial);
-        sightingsBySerial.set(serial, {
+        const previous = scanResultsBySerial.get(serial);
+        scanResultsBySerial.set(serial, {
           id: previous?.id ?? getDeviceId(serial),
           serial,
           rssi: smoothRssi(previous?.rssi, rssi),
@@ -55,17 +55,17 @@ const collectSightings =
         });
       },
       onError: (error) => {
-        sightingsBySerial.clear();
+        scanResultsBySerial.clear();
         dispatch(nearbySearchFailed(getErrorCode(error)));
       },
     });
     const intervalId = setInterval(() => {
-      sightingsBySerial.forEach(({time}, serial) => {
-        if (clock.now() - time > MAX_SIGHTING_AGE_MS) {
-          sightingsBySerial.delete(serial);
+      scanResultsBySerial.forEach(({time}, serial) => {
+        if (clock.now() - time > MAX_SCAN_RESULT_AGE_MS) {
+          scanResultsBySerial.delete(serial);
         }
       });
-      dispatch(publishSightings([...sightingsBySerial.values()]));
+      dispatch(publishScanResults([...scanResultsBySerial.values()]));
     }, UPDATE_INTERVAL_MS);
     return () => {
       clearInterval(intervalId);
@@ -90,7 +90,7 @@ export const searchNearby =
       }
       await dispatch(requireBluetoothPermission());
       if (!isStopped) {
-        stopCollecting = dispatch(collectSightings());
+        stopCollecting = dispatch(collectScanResults());
       }
     };
     dispatch(nearbySearchStarted());

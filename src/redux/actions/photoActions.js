@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import pLimit from 'p-limit';
 
 import {selectDeviceById, selectDevices} from '../reducers/deviceReducer';
 import {updateDevice} from './deviceActions';
@@ -20,12 +21,7 @@ export const selectPendingCopyTarget = (state, sourceDeviceId) =>
   ) ?? null;
 
 // Overlapping calls could leave the older of two photos in the store.
-let lastOperation = Promise.resolve();
-
-const enqueueOperation = (operation) => {
-  lastOperation = lastOperation.then(operation, operation);
-  return lastOperation;
-};
+const enqueueOperation = pLimit(1);
 
 const applyPendingPhoto =
   (deviceId) =>

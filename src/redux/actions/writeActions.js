@@ -22,7 +22,7 @@ import {recordWrite} from './historyActions';
 import {refreshSnapshot} from './snapshotActions';
 
 // Returns the code of the reason why `config` must not be sent, or null.
-const findWriteObstacle = (state, deviceId, config) => {
+const getPreconditionErrorCode = (state, deviceId, config) => {
   if (!selectIsConnected(state, deviceId)) {
     return 'disconnected';
   }
@@ -42,6 +42,24 @@ const findWriteObstacle = (state, deviceId, config) => {
   }
   return error.code === 'locationMissing' ? error.code : 'invalidSettings';
 };
+
+// Resolves to `{errorCode, startTimers}`. `errorCode` is null if all is verified.
+const sendSettings =
+  (device, settings) =>
+  async (dispatch, getState, {connectionManager}) => {
+    if (needsStartTimersCommand(settings.config, device.firmware)) {
+      // Stored first: if the link or the app ends after the controller has taken
+      // the config, its sun timers are inactive until the user starts them.
+      await dispatch(updateDevice(device.id, {isStartTimersPending: true}));
+    }
+    if (!selectIsConnected(getState(), device.id)) {
+      return {errorCode: 'disconnected'};
+    }
+    return connectionManager.writeSettings(settings).then(
+      ({startTimers}) => ({errorCode: null, startTimers}),
+      (error) => ({errorCode: getErrorCode(error)}),
+    );
+  };
 
 const storeVerifiedWrite =
   (deviceId, {config, location, startTimers, endedOverride}) =>
@@ -79,25 +97,23 @@ const storeVerifiedWrite =
  */
 export const writeConfig =
   ({deviceId, config, source, details}) =>
-  async (dispatch, getState, {connectionManager}) => {
-    const obstacle = findWriteObstacle(getState(), deviceId, config);
-    if (obstacle !== null) {
-      return {isSaved: false, errorCode: obstacle};
+  async (dispatch, getState) => {
+    const preconditionErrorCode = getPreconditionErrorCode(
+      getState(),
+      deviceId,
+      config,
+    );
+    if (preconditionErrorCode !== null) {
+      return {isSaved: false, errorCode: preconditionErrorCode};
     }
     const device = selectDeviceById(getState(), deviceId);
     const location = getDeviceLocation(device);
     const before = selectControllerConfig(getState(), deviceId);
     const endedOverride = selectOverride(getState());
     dispatch(writeStarted());
-    if (needsStartTimersCommand(config, device.firmware)) {
-      // Stored first: if the link drops after the controller has taken the
-      // config, its sun timers are inactive until the user starts them.
-      dispatch(updateDevice(deviceId, {isStartTimersPending: true}));
-    }
-
-    const {errorCode = null, startTimers} = await connectionManager
-      .writeSettings({config, location})
-      .catch((error) => ({errorCode: getErrorCode(error)}));
+    const {errorCode, startTimers} = await dispatch(
+      sendSettings(device, {config, location}),
+    );
 
     const isSaved = errorCode === null;
     await dispatch(

@@ -1,10 +1,10 @@
 import {useDispatch, useSelector} from 'react-redux';
 
+import {formatChangeCount} from '../../lighting/valueText';
 import {signOut} from '../../redux/actions/sessionActions';
 import {selectPendingCount} from '../../redux/reducers/syncReducer';
 import Banner from '../components/Banner';
 import ConfirmSheet from '../components/ConfirmSheet';
-import {formatChangeCount} from './syncText';
 
 const SignOutSheet = ({onClose}) => {
   const dispatch = useDispatch();

@@ -1,5 +1,6 @@
 import {shallowEqual, useDispatch, useSelector} from 'react-redux';
 
+import {formatChangeCount} from '../../lighting/valueText';
 import {syncNow} from '../../redux/actions/syncActions';
 import {
   selectHasSyncFailed,
@@ -10,7 +11,6 @@ import {
   selectRefusedCount,
 } from '../../redux/reducers/syncReducer';
 import Banner from '../components/Banner';
-import {formatChangeCount} from './syncText';
 
 const selectSyncFacts = (state) => ({
   isOnline: selectIsOnline(state),

@@ -3,6 +3,3 @@ export const SYNC_MARKS = {
   pending: {label: 'Not synced', tone: 'warning', icon: 'cloud-upload-outline'},
   refused: {label: 'Refused', tone: 'error', icon: 'cloud-alert-outline'},
 };
-
-export const formatChangeCount = (count) =>
-  count === 1 ? '1 change' : `${count} changes`;

@@ -10,11 +10,11 @@ import Sheet from '../components/Sheet';
 const StorageAlert = () => {
   const dispatch = useDispatch();
   const alert = useSelector(selectStorageAlert);
-  const dismiss = () => dispatch(storageAlertDismissed());
+  const dismissAlert = () => dispatch(storageAlertDismissed());
   return (
     alert && (
-      <Sheet title={alert.title} message={alert.message} onClose={dismiss}>
-        <Button title="OK" onPress={dismiss} />
+      <Sheet title={alert.title} message={alert.message} onClose={dismissAlert}>
+        <Button title="OK" onPress={dismissAlert} />
       </Sheet>
     )
   );

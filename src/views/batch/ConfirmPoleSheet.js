@@ -4,6 +4,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {DEFAULT_CHOICES, planPole} from '../../lighting/batchRules';
 import {formatDistance} from '../../lighting/location';
 import {formatPoleName} from '../../lighting/poleNumbering';
+import {describeWiring} from '../../lighting/configText';
 import {cancelPole, confirmPole} from '../../redux/actions/poleActions';
 import {
   selectPoleById,
@@ -12,7 +13,6 @@ import {
 import Banner from '../components/Banner';
 import ConfirmSheet from '../components/ConfirmSheet';
 import ConflictChoice from './ConflictChoice';
-import {describeWiring} from './batchText';
 
 /** Everything that the user has to decide about one pole, in one sheet. */
 const ConfirmPoleSheet = ({batch, poleId}) => {

@@ -1,13 +1,12 @@
 import {useState} from 'react';
 
-import {summarizeSection} from '../../lighting/configText';
+import {describeWiring, summarizeSection} from '../../lighting/configText';
 import Card from '../components/Card';
 import ListRow from '../components/ListRow';
 import MenuSheet from '../components/MenuSheet';
 import RowGroup from '../components/RowGroup';
 import SwitchField from '../components/SwitchField';
 import ProfileWarnings from './ProfileWarnings';
-import {describeWiring} from './batchText';
 
 /** The batch's profile, which may be null, its warnings and its one wiring question. */
 const ProfileFields = ({

@@ -1,5 +1,4 @@
 import {countPoles} from '../../lighting/batchRules';
-import {summarizeSection} from '../../lighting/configText';
 
 /** Returns "6 saved · 1 needs attention · 2 skipped". */
 export const summarizePoles = (poles) => {
@@ -17,7 +16,3 @@ export const summarizePoles = (poles) => {
 
 export const getBatchTitle = ({streetName, profileName}) =>
   streetName ?? profileName;
-
-/** Returns "DALI · broadcast · DT8 · temperature probe on". */
-export const describeWiring = (config) =>
-  `${summarizeSection('output', config)} · temperature probe ${config.temp.ntcEnabled ? 'on' : 'off'}`;

@@ -3,15 +3,8 @@ import {Text} from 'react-native';
 
 import {typography} from '../../assets/metrics';
 import {useColors} from '../../assets/theme';
+import {bindUnits} from '../../lighting/valueText';
 import {MaxFontScaleContext} from './MaxFontScaleContext';
-
-const NUMBER_AND_UNIT = /(\d) (%|°C|(?:K|W|s|min|m|km|kB|kWh)\b)/g;
-
-// A no-break space keeps "3000 K" on one line.
-const bindUnits = (content) =>
-  typeof content === 'string'
-    ? content.replace(NUMBER_AND_UNIT, '$1\u00A0$2')
-    : content;
 
 /** `variant` is a key of the type scale and `color` a colour name. */
 const AppText = ({
@@ -29,7 +22,7 @@ const AppText = ({
       style={[typography[variant], {color: colors[color]}, style]}
       {...textProps}
     >
-      {bindUnits(children)}
+      {typeof children === 'string' ? bindUnits(children) : children}
     </Text>
   );
 };

@@ -1,8 +1,7 @@
 import {useEffect, useReducer} from 'react';
 
+import {MINUTE_MS} from '../../lighting/calendar';
 import {useServices} from '../ServicesContext';
-
-const MINUTE_MS = 60000;
 
 /** The phone's time, rounded down to the minute. Renders again each minute. */
 export const useNow = () => {

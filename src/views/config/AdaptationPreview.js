@@ -1,6 +1,7 @@
 import {useMemo} from 'react';
 
 import {listConfigChanges} from '../../lighting/configChanges';
+import {formatChangeCount} from '../../lighting/valueText';
 import Banner from '../components/Banner';
 import ChangeList from '../components/ChangeList';
 import SectionTitle from '../components/SectionTitle';
@@ -47,9 +48,7 @@ const AdaptationPreview = ({device, currentConfig, adaptation, children}) => {
         />
       ) : (
         <>
-          <SectionTitle>
-            {changes.length === 1 ? '1 change' : `${changes.length} changes`}
-          </SectionTitle>
+          <SectionTitle>{formatChangeCount(changes.length)}</SectionTitle>
           <ChangeList changes={changes} />
         </>
       )}

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 
 import {BUTTON_HEIGHT, spacing} from '../../assets/metrics';
+import {formatChangeCount} from '../../lighting/valueText';
 import AppText from '../components/AppText';
 import Footer from '../components/Footer';
 import Hint from '../components/Hint';
@@ -10,9 +11,6 @@ import Touchable from '../components/Touchable';
 import WriteButton from './WriteButton';
 import WriteFailure from './WriteFailure';
 import {usePendingWrite} from './usePendingWrite';
-
-const formatChangeCount = (count) =>
-  count === 1 ? '1 change' : `${count || 'No'} changes`;
 
 const ConfigFooter = ({deviceId}) => {
   const navigation = useNavigation();

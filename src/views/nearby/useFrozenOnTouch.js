@@ -14,7 +14,7 @@ export const useFrozenOnTouch = (value) => {
 
   useEffect(() => () => clearTimeout(timeoutRef.current), []);
 
-  const freeze = () => {
+  const freezeValue = () => {
     clearTimeout(timeoutRef.current);
     setFrozenValue(shownValue);
   };
@@ -29,11 +29,11 @@ export const useFrozenOnTouch = (value) => {
   return [
     shownValue,
     {
-      onTouchStart: freeze,
+      onTouchStart: freezeValue,
       onTouchEnd: scheduleRelease,
       // A native scroll cancels the touch when it takes over.
       onTouchCancel: scheduleRelease,
-      onScrollBeginDrag: freeze,
+      onScrollBeginDrag: freezeValue,
       onScrollEndDrag: scheduleRelease,
     },
   ];

@@ -1,14 +1,7 @@
-import {summarizeSection} from '../../lighting/configText';
-import {joinParts} from '../../lighting/valueText';
+import {describeWiring} from '../../lighting/configText';
 import Card from '../components/Card';
 import Hint from '../components/Hint';
 import SwitchField from '../components/SwitchField';
-
-const describeWiring = (config) =>
-  joinParts(
-    summarizeSection('output', config),
-    config.temp.ntcEnabled && 'NTC',
-  );
 
 const WiringSwitch = ({profileConfig, targetConfig, ...switchProps}) => (
   <Card>
