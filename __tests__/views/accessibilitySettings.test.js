@@ -4,7 +4,7 @@ import {AccessibilityInfo, Animated, Dimensions} from 'react-native';
 import ListRow from '../../src/views/components/ListRow';
 import RoundIcon from '../../src/views/components/RoundIcon';
 import {advanceTime, renderApp} from '../support/renderApp';
-import {press, scanController} from '../support/userActions';
+import {openTab, press, scanController} from '../support/userActions';
 
 test.each([
   [1, 1],
@@ -15,6 +15,18 @@ test.each([
   render(<ListRow icon="post-lamp" title="Mill Road 14" />);
 
   expect(screen.UNSAFE_queryAllByType(RoundIcon)).toHaveLength(iconCount);
+});
+
+test('a notice is announced once, with its description', async () => {
+  await scanController(await renderApp());
+  await openTab('Config');
+  AccessibilityInfo.announceForAccessibility.mockClear();
+
+  await press('Write to device');
+
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    ['Saved to device. Read back and matched.'],
+  ]);
 });
 
 test('with reduced motion the lamp drawing changes without a transition', async () => {

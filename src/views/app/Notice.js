@@ -8,7 +8,13 @@ const Notice = ({tone, title, description}) => {
   const {top} = useSafeAreaInsets();
   return (
     <View style={[styles.notice, {marginTop: top + spacing.sm}]}>
-      <Banner tone={tone} title={title} message={description} />
+      {/* NoticeHost announces the whole text; a second announcement would cut it off. */}
+      <Banner
+        tone={tone}
+        title={title}
+        message={description}
+        shouldAnnounce={false}
+      />
     </View>
   );
 };

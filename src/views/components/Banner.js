@@ -7,12 +7,22 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 import {useAnnouncement} from './useAnnouncement';
 
-/** An inline message. `actions` is a list of `{title, onPress}`. */
-const Banner = ({tone = 'warning', icon, title, message, actions = []}) => {
+/**
+ * An inline message. `actions` is a list of `{title, onPress}`. VoiceOver reads
+ * it when it appears if `shouldAnnounce` is set.
+ */
+const Banner = ({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  actions = [],
+  shouldAnnounce = tone !== 'neutral',
+}) => {
   const styles = useStyles();
   const colors = useColors();
   const {color, background, icon: toneIcon} = TONES[tone];
-  useAnnouncement(tone === 'neutral' ? null : (title ?? message));
+  useAnnouncement(shouldAnnounce ? (title ?? message) : null);
   return (
     <View style={[styles.banner, {backgroundColor: colors[background]}]}>
       <View accessible role="alert" aria-live="polite" style={styles.summary}>
