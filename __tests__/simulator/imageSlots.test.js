@@ -1,4 +1,5 @@
 import {buildFirmwareRelease} from '../../dev/firmwareImage';
+import {openUnlockedClient} from '../../dev/openUnlockedClient';
 import {
   confirmRunningImage,
   eraseSpareSlot,
@@ -13,7 +14,6 @@ import {COMMANDS} from '../../src/controller/smpCommands';
 import {
   createController,
   createMemoryStorage,
-  openUnlockedClient,
   startUpload,
 } from '../controller/firmware/imageBench';
 import {EDITED_CONFIG} from '../controller/testBench';

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import {createLinkModel} from '../../../benchmarks/linkModel';
+import {openUnlockedClient} from '../../../dev/openUnlockedClient';
 import {ControllerError} from '../../../src/controller/controllerError';
 import {readImageState} from '../../../src/controller/firmware/imageCommands';
 import {verifyImage} from '../../../src/controller/firmware/imageVerification';
@@ -13,7 +14,7 @@ import {decodeFrame, encodeFrame} from '../../../src/controller/smpFrame';
 import {IMAGE, RELEASE} from '../../support/firmwareServer';
 import {exchanges} from '../fixtures/zephyrExchanges.json';
 import {advanceUntilSettled, getOutcome} from '../testBench';
-import {createController, openUnlockedClient, startUpload} from './imageBench';
+import {createController, startUpload} from './imageBench';
 
 let image;
 let controller;

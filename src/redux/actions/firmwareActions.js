@@ -1,8 +1,7 @@
 import isEqual from 'fast-deep-equal';
 
 import {compareFirmwareVersions} from '../../lighting/firmwareVersion';
-import {selectControllerConfig} from '../reducers/configReducer';
-import {selectNeedsAppUpdate} from '../reducers/connectionReducer';
+import {selectReadableConfig} from '../reducers/configReducer';
 import {selectDeviceById} from '../reducers/deviceReducer';
 import {selectUpdatePhase, updateReplaced} from '../reducers/firmwareReducer';
 import {showNotice} from '../reducers/noticeReducer';
@@ -10,12 +9,6 @@ import {activateImage, restoreSchedule} from './firmwareRestartActions';
 import {describeUpdate} from './firmwareText';
 import {recordFirmwareUpdate} from './historyActions';
 import {persist} from './storageActions';
-
-/** The controller's last-read config, or null if the app cannot read it. */
-export const selectReadableConfig = (state, deviceId) =>
-  selectNeedsAppUpdate(state, deviceId)
-    ? null
-    : selectControllerConfig(state, deviceId);
 
 /**
  * Shows the update as running while `task` runs, with the screen awake. `task`

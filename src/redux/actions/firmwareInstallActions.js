@@ -8,6 +8,7 @@ import {markImageForTest} from '../../controller/firmware/imageCommands';
 import {uploadImage} from '../../controller/firmware/imageUpload';
 import {createProgressReporter} from '../../controller/firmware/uploadProgress';
 import {getErrorCode} from '../errorText';
+import {selectReadableConfig} from '../reducers/configReducer';
 import {selectDeviceById} from '../reducers/deviceReducer';
 import {
   batteryRead,
@@ -25,7 +26,6 @@ import {
   finishPendingUpdate,
   resolvePendingUpdate,
   runUpdate,
-  selectReadableConfig,
 } from './firmwareActions';
 import {loadImage} from './firmwareDownloadActions';
 import {loadFirmwareData} from './firmwareReleaseActions';

@@ -1,6 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import isEqual from 'fast-deep-equal';
 
+import {selectNeedsAppUpdate} from './connectionReducer';
 import {deviceRemoved, selectDeviceById} from './deviceReducer';
 
 const configSlice = createSlice({
@@ -42,6 +43,12 @@ export const selectCachedConfig = (state, deviceId) =>
 /** The config that the controller held when it was last read, or null. */
 export const selectControllerConfig = (state, deviceId) =>
   selectCachedConfig(state, deviceId)?.config ?? null;
+
+/** As `selectControllerConfig`, but null if the controller now has a newer format. */
+export const selectReadableConfig = (state, deviceId) =>
+  selectNeedsAppUpdate(state, deviceId)
+    ? null
+    : selectControllerConfig(state, deviceId);
 
 /** Returns `{baseConfig, config}`, or null without unwritten edits. */
 export const selectDraft = (state, deviceId) =>

@@ -52,7 +52,7 @@ const LiveControls = ({device, hasColour}) => {
 
   const sendOverride = (changes) => {
     setTyped({});
-    // A touch that ends after the screen was left must not take the lamp again.
+    // A touch that ends after the screen was left must not set an override.
     if (errors.fadeS === null && navigation.isFocused()) {
       dispatch(setOverride({level, cctK, fadeS, ...changes}));
     }

@@ -2,8 +2,7 @@ import {useSelector} from 'react-redux';
 
 import {summarizeSection} from '../../lighting/configText';
 import {INPUT_LABELS, KIND_LABELS} from '../../lighting/infoSchema';
-import {selectControllerConfig} from '../../redux/reducers/configReducer';
-import {selectNeedsAppUpdate} from '../../redux/reducers/connectionReducer';
+import {selectReadableConfig} from '../../redux/reducers/configReducer';
 import ConfigSummary from '../components/ConfigSummary';
 import Content from '../components/Content';
 import FactRow from '../components/FactRow';
@@ -18,12 +17,7 @@ const describeInputs = (inputs) =>
     : inputs.map((input) => INPUT_LABELS[input]).join(', ');
 
 const OverviewTab = ({device}) => {
-  // A config cached before the controller moved to a newer format is stale.
-  const config = useSelector((state) =>
-    selectNeedsAppUpdate(state, device.id)
-      ? null
-      : selectControllerConfig(state, device.id),
-  );
+  const config = useSelector((state) => selectReadableConfig(state, device.id));
   return (
     <Content>
       <DeviceAlerts device={device} />
